@@ -1,0 +1,102 @@
+import type { Formatter } from '@/lib/format/formatter';
+import type { NamedSecurity } from '@/lib/market/securityNames';
+import {
+  canHoldTitle,
+  fitHeaderName,
+  fitTitle,
+  type FittedTitle,
+  type MeasureText,
+} from '@/lib/treemap/fitLabel';
+import { insetTile } from '@/lib/treemap/insetTile';
+import type { Group, GroupLevel, Rect, Tile, TreemapLayout } from '@/lib/treemap/types';
+import { isMergedTile } from '@/lib/treemap/zoom';
+
+import { createTitleReader } from './tileTitles';
+
+export const HEADER_FONT_SIZE = 10.5;
+export const HEADER_PADDING = 2.5;
+/** The space between a header's name and its change. */
+export const HEADER_SEPARATOR = '  ';
+
+/** The translated text of a map, and the means to measure it. */
+export interface MapText {
+  formatter: Formatter;
+  measureText: MeasureText;
+  /** Returns the full name of a group, then any shorter ones. */
+  getGroupNames: (level: GroupLevel) => readonly string[];
+  getSmallerTitle: (memberCount: number) => string;
+}
+
+export interface TileGeometry {
+  tile: Tile;
+  drawnRect: Rect;
+  /** The part of `drawnRect` that no header covers. */
+  labelRect: Rect;
+  title: FittedTitle | null;
+}
+
+export interface HeaderGeometry {
+  group: Group;
+  name: string;
+  /** The width that is left for the change, at a font size of 1. */
+  remainingWidth: number;
+}
+
+/** Everything about a drawn map that stays the same across time frames and metrics. */
+export interface MapGeometry {
+  layout: TreemapLayout;
+  tiles: readonly TileGeometry[];
+  headers: readonly HeaderGeometry[];
+}
+
+function excludeHeader(rect: Rect, group: Group): Rect {
+  const top = Math.max(rect.y, group.y + group.headerHeight);
+  return { ...rect, y: top, height: rect.y + rect.height - top };
+}
+
+function fitHeaders(
+  groups: readonly Group[],
+  { formatter, measureText, getGroupNames }: MapText,
+): HeaderGeometry[] {
+  const typicalChangeWidth = measureText(HEADER_SEPARATOR + formatter.formatChange(-1), 'header');
+  return groups.flatMap((group) => {
+    if (group.headerHeight === 0) return [];
+    const maxWidth = (group.width - 2 * HEADER_PADDING) / HEADER_FONT_SIZE;
+    const name = fitHeaderName(
+      getGroupNames(group.level),
+      maxWidth,
+      typicalChangeWidth,
+      measureText,
+    );
+    return name === null
+      ? []
+      : { group, name, remainingWidth: maxWidth - measureText(name, 'header') };
+  });
+}
+
+export function createMapGeometry(
+  layout: TreemapLayout,
+  securities: readonly NamedSecurity[],
+  gap: number,
+  text: MapText,
+): MapGeometry {
+  const readTitle = createTitleReader(securities, text.formatter.language);
+
+  function getTitle(tile: Tile): string {
+    const security = securities[tile.memberIndexes[0]];
+    return security && !isMergedTile(tile)
+      ? readTitle(security)
+      : text.getSmallerTitle(tile.memberIndexes.length);
+  }
+
+  const tiles = layout.tiles.map((tile) => {
+    const drawnRect = insetTile(tile, gap);
+    const labelRect =
+      layout.hasOverlayHeaders && tile.group ? excludeHeader(drawnRect, tile.group) : drawnRect;
+    const title = canHoldTitle(labelRect)
+      ? fitTitle(getTitle(tile), labelRect, text.measureText)
+      : null;
+    return { tile, drawnRect, labelRect, title };
+  });
+  return { layout, tiles, headers: fitHeaders(layout.groups, text) };
+}

@@ -1,0 +1,33 @@
+import type { ColorMetric } from '@/lib/market/constants';
+import { getCapWeight, type MapData } from '@/lib/market/mapData';
+import type { MapPalette } from '@/lib/theme/mapPalette';
+import { layoutTreemap, type LayoutOptions } from '@/lib/treemap/layoutTreemap';
+
+import { colorMap, createMapValues, type MapColoring, type MapValues } from './coloring';
+import { createMapGeometry, type MapGeometry, type MapText } from './geometry';
+
+/** A map that is ready to draw. */
+export interface MapScene {
+  data: MapData;
+  values: MapValues;
+  geometry: MapGeometry;
+  coloring: MapColoring;
+  palette: MapPalette;
+}
+
+export interface SceneOptions extends LayoutOptions {
+  metric: ColorMetric;
+  palette: MapPalette;
+  text: MapText;
+}
+
+/** Builds a scene in one pass. `useMapScene` runs the same steps and keeps the result of each. */
+export function createMapScene(
+  data: MapData,
+  { metric, palette, text, ...layoutOptions }: SceneOptions,
+): MapScene {
+  const layout = layoutTreemap(data.securities, layoutOptions);
+  const geometry = createMapGeometry(layout, data.securities, palette.theme.gap, text);
+  const values = createMapValues(data, data.securities.map(getCapWeight), metric);
+  return { data, values, geometry, coloring: colorMap(geometry, values, text), palette };
+}

@@ -1,0 +1,67 @@
+import type { SizeMode } from '@/lib/market/constants';
+import { getCapWeight } from '@/lib/market/mapData';
+
+import type { GroupLevel, TreemapSecurity, ZoomLevel, ZoomPath } from './types';
+
+export interface Member {
+  index: number;
+  security: TreemapSecurity;
+  cap: number;
+  weight: number;
+}
+
+export interface MemberGroup {
+  level: GroupLevel;
+  members: Member[];
+  weight: number;
+}
+
+function createLevelFilter(level: ZoomLevel): (member: Member) => boolean {
+  switch (level.kind) {
+    case 'sector':
+      return ({ security }) => security.sector === level.sector;
+    case 'industry':
+      return ({ security }) => security.industry === level.industry;
+    case 'smaller': {
+      const symbols = new Set(level.symbols);
+      return ({ security }) => symbols.has(security.symbol);
+    }
+  }
+}
+
+/** Returns the securities under `zoomPath`, by descending market cap. */
+export function selectMembers(
+  securities: readonly TreemapSecurity[],
+  zoomPath: ZoomPath,
+  sizeMode: SizeMode,
+): Member[] {
+  let members = securities.map((security, index) => {
+    const cap = getCapWeight(security);
+    return { index, security, cap, weight: sizeMode === 'equal' ? 1 : cap };
+  });
+  for (const level of zoomPath) members = members.filter(createLevelFilter(level));
+  return members.sort((first, second) => second.cap - first.cap);
+}
+
+/** Returns the groups of `kind` that have any weight, heaviest first. Members keep their order. */
+export function groupMembers(members: readonly Member[], kind: GroupLevel['kind']): MemberGroup[] {
+  const groupsByKey = new Map<string | null, MemberGroup>();
+  for (const member of members) {
+    const key = member.security[kind];
+    let group = groupsByKey.get(key);
+    if (!group) {
+      const { sector, industry } = member.security;
+      group = {
+        level: kind === 'sector' ? { kind, sector } : { kind, industry },
+        members: [],
+        weight: 0,
+      };
+      groupsByKey.set(key, group);
+    }
+    group.members.push(member);
+    group.weight += member.weight;
+  }
+  return [...groupsByKey.values()]
+    .filter(({ weight }) => weight > 0)
+    .sort((first, second) => second.weight - first.weight);
+}
