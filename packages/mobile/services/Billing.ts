@@ -1,7 +1,10 @@
-import type { Entitlement, PlanId } from "@/lib/plan/entitlement";
+import type { PlanId } from '@/lib/plan/entitlement';
+import type { StoreEntitlement } from '@/lib/plan/storeEntitlement';
 
 export interface Product {
   planId: PlanId;
+  /** In the storefront's currency. Used only to compare plans. */
+  price: number;
   /** The price as the store formats it, such as `$19.99`. */
   displayPrice: string;
   /** The length of the free trial that this user is eligible for, or null. */
@@ -9,17 +12,22 @@ export interface Product {
 }
 
 export type PurchaseResult =
-  | { status: "purchased"; entitlement: Entitlement }
-  | { status: "pending" | "cancelled" | "failed" };
+  { status: 'completed'; entitlement: StoreEntitlement } | { status: 'pending' | 'cancelled' };
 
-/** `getProducts`, `getEntitlement` and `restore` reject when the store cannot be reached. */
+export type RestoreResult =
+  { status: 'completed'; entitlement: StoreEntitlement } | { status: 'cancelled' };
+
+/** The platform's subscription store. A method rejects when the store fails or cannot be reached. */
 export interface Billing {
+  /** False on a platform where the app sells no subscription. */
+  isAvailable: boolean;
   getProducts: () => Promise<Product[]>;
-  getEntitlement: () => Promise<Entitlement>;
+  /** Never prompts, so it can run in the background. */
+  getEntitlement: () => Promise<StoreEntitlement>;
   purchase: (planId: PlanId) => Promise<PurchaseResult>;
-  restore: () => Promise<Entitlement>;
+  restore: () => Promise<RestoreResult>;
+  /** Opens the store's own page for changing or cancelling the subscription. */
+  manageSubscription: () => Promise<void>;
   /** Returns a function that removes `listener`. */
-  onEntitlementChange: (
-    listener: (entitlement: Entitlement) => void,
-  ) => () => void;
+  onEntitlementChange: (listener: (entitlement: StoreEntitlement) => void) => () => void;
 }

@@ -1,0 +1,13 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
+export interface ShareOptions {
+  /** Without an extension. */
+  fileName: string;
+  dialogTitle: string;
+}
+
+export interface Sharing {
+  /** Captures the view as a PNG and opens the share sheet. Resolves when the sheet closes. */
+  shareView: (viewRef: RefObject<View | null>, options: ShareOptions) => Promise<void>;
+}

@@ -1,0 +1,172 @@
+import { FREE_ENTITLEMENT } from '@/lib/plan/entitlement';
+import type { StoreKit, StoreKitProduct, StoreKitTransaction } from '@/modules/store-kit/types';
+
+import { createStoreKitBilling } from './createStoreKitBilling';
+import { PRODUCT_IDS } from './storeKitMapping';
+
+const PAST = '2001-01-01T00:00:00.000Z';
+const FUTURE = '2101-01-01T00:00:00.000Z';
+
+const YEARLY_PRODUCT: StoreKitProduct = {
+  id: PRODUCT_IDS.yearly,
+  price: 19.99,
+  displayPrice: '19,99 €',
+  freeTrialUnit: 'week',
+  freeTrialUnitCount: 1,
+  isEligibleForIntroOffer: true,
+};
+
+function createTransaction(overrides: Partial<StoreKitTransaction> = {}): StoreKitTransaction {
+  return {
+    productId: PRODUCT_IDS.yearly,
+    expirationTime: Date.parse(FUTURE),
+    isRevoked: false,
+    isUpgraded: false,
+    isIntroductoryOffer: false,
+    renewalState: 'subscribed',
+    willAutoRenew: true,
+    gracePeriodExpirationTime: null,
+    ...overrides,
+  };
+}
+
+function createBilling(transactions: StoreKitTransaction[], overrides: Partial<StoreKit> = {}) {
+  return createStoreKitBilling({
+    getProducts: () => Promise.resolve([YEARLY_PRODUCT]),
+    getLatestTransactions: () => Promise.resolve(transactions),
+    purchase: () => Promise.resolve('purchased'),
+    sync: () => Promise.resolve('synced'),
+    showManageSubscriptions: () => Promise.resolve(),
+    addListener: () => ({ remove: jest.fn() }),
+    ...overrides,
+  });
+}
+
+describe('getProducts', () => {
+  it("returns the store's price and the trial in days", async () => {
+    expect(await createBilling([]).getProducts()).toEqual([
+      { planId: 'yearly', price: 19.99, displayPrice: '19,99 €', trialDays: 7 },
+    ]);
+  });
+
+  it('offers no trial to a user who has had one', async () => {
+    const product = { ...YEARLY_PRODUCT, isEligibleForIntroOffer: false };
+    const billing = createBilling([], { getProducts: () => Promise.resolve([product]) });
+
+    expect(await billing.getProducts()).toMatchObject([{ trialDays: null }]);
+  });
+
+  it('rejects when the store lists neither plan', async () => {
+    const billing = createBilling([], { getProducts: () => Promise.resolve([]) });
+
+    await expect(billing.getProducts()).rejects.toThrow(PRODUCT_IDS.yearly);
+  });
+});
+
+describe('getEntitlement', () => {
+  it('reports the plan, expiry, trial and renewal setting of an active subscription', async () => {
+    const transaction = createTransaction({ isIntroductoryOffer: true, willAutoRenew: false });
+
+    expect(await createBilling([transaction]).getEntitlement()).toEqual({
+      isSupporter: true,
+      plan: 'yearly',
+      expiresAt: FUTURE,
+      inTrial: true,
+      willRenew: false,
+      isPartial: false,
+    });
+  });
+
+  it('extends the expiry to the end of the billing grace period', async () => {
+    const transaction = createTransaction({
+      expirationTime: Date.parse(PAST),
+      renewalState: 'inGracePeriod',
+      gracePeriodExpirationTime: Date.parse(FUTURE),
+    });
+
+    expect(await createBilling([transaction]).getEntitlement()).toMatchObject({
+      expiresAt: FUTURE,
+    });
+  });
+
+  it.each<Partial<StoreKitTransaction>>([
+    { renewalState: 'expired' },
+    { renewalState: 'inBillingRetryPeriod' },
+    { renewalState: null, isRevoked: true },
+  ])('conclusively grants nothing for %j', async (overrides) => {
+    const billing = createBilling([createTransaction(overrides)]);
+
+    expect(await billing.getEntitlement()).toEqual(FREE_ENTITLEMENT);
+  });
+
+  it('follows the newer transaction after a change of plan', async () => {
+    const billing = createBilling([
+      createTransaction({ expirationTime: Date.parse(PAST) }),
+      createTransaction({ productId: PRODUCT_IDS.monthly }),
+    ]);
+
+    expect(await billing.getEntitlement()).toMatchObject({ plan: 'monthly', expiresAt: FUTURE });
+  });
+
+  it('ignores a transaction that an upgrade replaced', async () => {
+    const billing = createBilling([
+      createTransaction({ productId: PRODUCT_IDS.monthly, isUpgraded: true }),
+      createTransaction({ isRevoked: true }),
+    ]);
+
+    expect(await billing.getEntitlement()).toEqual(FREE_ENTITLEMENT);
+  });
+
+  it('is partial when StoreKit has no transaction', async () => {
+    expect(await createBilling([]).getEntitlement()).toMatchObject({
+      isSupporter: false,
+      isPartial: true,
+    });
+  });
+
+  it('is partial when StoreKit has no renewal information', async () => {
+    const transaction = createTransaction({ renewalState: null, willAutoRenew: null });
+
+    expect(await createBilling([transaction]).getEntitlement()).toMatchObject({ isPartial: true });
+  });
+});
+
+describe('purchase', () => {
+  it('completes with the entitlement of the verified transaction', async () => {
+    expect(await createBilling([createTransaction()]).purchase('yearly')).toMatchObject({
+      status: 'completed',
+      entitlement: { isSupporter: true, expiresAt: FUTURE },
+    });
+  });
+
+  it('stays pending until StoreKit lists the transaction', async () => {
+    expect(await createBilling([]).purchase('yearly')).toEqual({ status: 'pending' });
+  });
+
+  it.each(['pending', 'cancelled'] as const)('carries no entitlement when %s', async (status) => {
+    const billing = createBilling([createTransaction()], {
+      purchase: () => Promise.resolve(status),
+    });
+
+    expect(await billing.purchase('yearly')).toEqual({ status });
+  });
+});
+
+it('reports a restore as cancelled when the user dismisses the sign-in prompt', async () => {
+  const billing = createBilling([], { sync: () => Promise.resolve('cancelled') });
+
+  expect(await billing.restore()).toEqual({ status: 'cancelled' });
+});
+
+it('sends the current entitlement to a listener when StoreKit announces a change', async () => {
+  const addListener = jest.fn<
+    ReturnType<StoreKit['addListener']>,
+    Parameters<StoreKit['addListener']>
+  >();
+  const billing = createBilling([createTransaction()], { addListener });
+
+  const notification = new Promise((resolve) => billing.onEntitlementChange(resolve));
+  addListener.mock.lastCall?.[1]();
+
+  expect(await notification).toMatchObject({ isSupporter: true, expiresAt: FUTURE });
+});
