@@ -42,7 +42,7 @@ export interface MapColoring {
   headerLabels: readonly HeaderLabel[];
 }
 
-/** `caps` holds the `getCapWeight` of each of `data.securities`. */
+/** `caps` is `getCapWeights(data.securities)`. */
 export function createMapValues(
   data: MapData,
   caps: readonly number[],

@@ -1,5 +1,5 @@
 import type { ColorMetric } from '@/lib/market/constants';
-import { getCapWeight, type MapData } from '@/lib/market/mapData';
+import { getCapWeights, type MapData } from '@/lib/market/mapData';
 import type { MapPalette } from '@/lib/theme/mapPalette';
 import { layoutTreemap, type LayoutOptions } from '@/lib/treemap/layoutTreemap';
 
@@ -28,6 +28,6 @@ export function createMapScene(
 ): MapScene {
   const layout = layoutTreemap(data.securities, layoutOptions);
   const geometry = createMapGeometry(layout, data.securities, palette.theme.gap, text);
-  const values = createMapValues(data, data.securities.map(getCapWeight), metric);
+  const values = createMapValues(data, getCapWeights(data.securities), metric);
   return { data, values, geometry, coloring: colorMap(geometry, values, text), palette };
 }

@@ -38,7 +38,18 @@ export function createMapData(snapshots: readonly Snapshot[], timeFrame: TimeFra
   };
 }
 
-/** Returns the market cap in US dollars, or 0 when it is unknown, negative or not finite. */
-export function getCapWeight({ marketCapUsd }: Pick<Snapshot, 'marketCapUsd'>): number {
-  return marketCapUsd !== null && marketCapUsd > 0 && marketCapUsd < Infinity ? marketCapUsd : 0;
+export type CapFields = Pick<Snapshot, 'marketCap' | 'marketCapUsd' | 'currency'>;
+
+/**
+ * Returns each market cap in US dollars, or in the securities' one currency when it has no exchange
+ * rate. A cap that is unknown, negative or not finite is 0.
+ */
+export function getCapWeights(securities: readonly CapFields[]): number[] {
+  const usesLocalCurrency = securities.every(
+    ({ marketCapUsd, currency }) => marketCapUsd === null && currency === securities[0]?.currency,
+  );
+  return securities.map(({ marketCap, marketCapUsd }) => {
+    const cap = usesLocalCurrency ? marketCap : marketCapUsd;
+    return cap !== null && cap > 0 && cap < Infinity ? cap : 0;
+  });
 }

@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 
 import type { NumberColumn } from './mapData';
 
-// In this module, `caps` holds each security's `getCapWeight`, and `memberIndexes` selects the
+// In this module, `caps` is the result of `getCapWeights`, and `memberIndexes` selects the
 // securities to include.
 
 const CONTRIBUTOR_COUNT = 5;

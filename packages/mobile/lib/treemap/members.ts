@@ -1,5 +1,5 @@
 import type { SizeMode } from '@/lib/market/constants';
-import { getCapWeight } from '@/lib/market/mapData';
+import { getCapWeights } from '@/lib/market/mapData';
 
 import type { GroupLevel, TreemapSecurity, ZoomLevel, ZoomPath } from './types';
 
@@ -35,8 +35,9 @@ export function selectMembers(
   zoomPath: ZoomPath,
   sizeMode: SizeMode,
 ): Member[] {
+  const caps = getCapWeights(securities);
   let members = securities.map((security, index) => {
-    const cap = getCapWeight(security);
+    const cap = caps[index] ?? 0;
     return { index, security, cap, weight: sizeMode === 'equal' ? 1 : cap };
   });
   for (const level of zoomPath) members = members.filter(createLevelFilter(level));

@@ -1,4 +1,5 @@
 import type { SectorId, Snapshot } from '@/lib/api/types';
+import type { CapFields } from '@/lib/market/mapData';
 
 export interface Size {
   width: number;
@@ -10,7 +11,7 @@ export interface Rect extends Size {
   y: number;
 }
 
-export type TreemapSecurity = Pick<Snapshot, 'symbol' | 'sector' | 'industry' | 'marketCapUsd'>;
+export type TreemapSecurity = Pick<Snapshot, 'symbol' | 'sector' | 'industry'> & CapFields;
 
 export type GroupLevel =
   { kind: 'sector'; sector: SectorId } | { kind: 'industry'; industry: string | null };
