@@ -1,10 +1,17 @@
-import type { Billing } from "./Billing";
+import type { ApiConnection } from '@/lib/api/client';
+
+import type { AppIcons } from './AppIcons';
+import type { Billing } from './Billing';
+import type { Push } from './Push';
+import type { SecureStorage } from './SecureStorage';
+import type { Sharing } from './Sharing';
 
 /** Everything outside the JavaScript runtime that an entry point hands to the app. */
-export interface Services {
-  /** The API's base address, without a trailing slash. */
-  apiUrl: string;
-  fetch: (request: Request) => Promise<Response>;
+export interface Services extends ApiConnection {
   WebSocket: typeof WebSocket;
+  appIcons: AppIcons;
   billing: Billing;
+  push: Push;
+  secureStorage: SecureStorage;
+  sharing: Sharing;
 }

@@ -1,0 +1,73 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useTimeFrame } from '@/hooks/useTimeFrame';
+import type { TimeFrame } from '@/lib/api/types';
+import { TIME_FRAMES } from '@/lib/market/constants';
+import { mergeClassNames } from '@/lib/theme/mergeClassNames';
+
+interface TimeFrameStripProps {
+  /** Moves the highlight during a drag, without changing the time frame. */
+  highlightedTimeFrame?: TimeFrame | null;
+}
+
+/** Shows and changes the app's current time frame. */
+export function TimeFrameStrip({ highlightedTimeFrame }: TimeFrameStripProps): ReactElement {
+  const { t } = useTranslation();
+  const { timeFrame: currentTimeFrame, selectTimeFrame } = useTimeFrame();
+  const { canUseTimeFrame } = usePermissions();
+  const isLargeText = useIsLargeText();
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('market.timeFrame')}
+      className="flex-row flex-wrap rounded-button border border-border bg-surface p-[3px]"
+    >
+      {TIME_FRAMES.map((timeFrame) => {
+        const isHighlighted = timeFrame === (highlightedTimeFrame ?? currentTimeFrame);
+        const isLocked = !canUseTimeFrame(timeFrame);
+        const name = t(`market.timeFrames.long.${timeFrame}`);
+        return (
+          <Touchable
+            key={timeFrame}
+            role="radio"
+            aria-checked={timeFrame === currentTimeFrame}
+            aria-label={isLocked ? t('common.lockedOption', { name }) : name}
+            hitSlop={{ top: 6, bottom: 6 }}
+            onPress={() => selectTimeFrame(timeFrame)}
+            className={mergeClassNames(
+              'min-h-8 items-center justify-center rounded-icon',
+              isLargeText ? 'min-h-11 w-1/3 flex-row gap-1' : 'flex-1',
+              isHighlighted && 'bg-accent',
+            )}
+          >
+            <Text
+              className={mergeClassNames(
+                'font-semibold text-[12px] leading-[16px] text-secondary',
+                isLocked && 'text-muted',
+                isHighlighted && 'text-on-accent',
+              )}
+            >
+              {t(`market.timeFrames.short.${timeFrame}`)}
+            </Text>
+            {isLocked && (
+              <Icon
+                icon={Lock}
+                size={isLargeText ? 14 : 9}
+                color={isHighlighted ? 'onAccent' : 'muted'}
+              />
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

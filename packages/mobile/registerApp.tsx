@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import type { Services } from '@/services/Services';
+
+import { AppRoot } from './AppRoot';
+
+/** Registers everything that the phone can start. */
+export function registerApp(services: Services): void {
+  void preventAutoHideAsync();
+  registerRootComponent(() => <AppRoot services={services} />);
+}

@@ -1,0 +1,19 @@
+import { createPhoneBilling } from './billing/createPhoneBilling';
+import { phoneAppIcons } from './phoneAppIcons';
+import { createPhonePush } from './phonePush';
+import { phoneSecureStorage } from './phoneSecureStorage';
+import { phoneSharing } from './phoneSharing';
+import type { Services } from './Services';
+
+export function createPhoneServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    fetch: (request) => fetch(request),
+    WebSocket,
+    appIcons: phoneAppIcons,
+    billing: createPhoneBilling(),
+    push: createPhonePush(),
+    secureStorage: phoneSecureStorage,
+    sharing: phoneSharing,
+  };
+}

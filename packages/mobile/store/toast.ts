@@ -1,0 +1,17 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Replaces the toast that is on screen. */
+export function showToast(toast: Toast): void {
+  useToast.setState({ toast });
+}
+
+export function hideToast(): void {
+  useToast.setState({ toast: null });
+}

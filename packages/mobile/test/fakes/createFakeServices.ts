@@ -1,0 +1,26 @@
+import type { Services } from '@/services/Services';
+
+import { createFakeApi, type FakeApi } from './createFakeApi';
+import { createFakeAppIcons } from './createFakeAppIcons';
+import { createFakeBilling } from './createFakeBilling';
+import { createFakePush } from './createFakePush';
+import { createFakeSecureStorage } from './createFakeSecureStorage';
+import { createFakeSharing } from './createFakeSharing';
+
+/** A test creates the fakes that it controls and passes them in `overrides`. */
+export function createFakeServices({
+  api = createFakeApi(),
+  ...overrides
+}: Partial<Services> & { api?: FakeApi } = {}): Services {
+  return {
+    apiUrl: api.apiUrl,
+    fetch: api.fetch,
+    WebSocket: api.WebSocket,
+    appIcons: createFakeAppIcons(),
+    billing: createFakeBilling(),
+    push: createFakePush(),
+    secureStorage: createFakeSecureStorage(),
+    sharing: createFakeSharing(),
+    ...overrides,
+  };
+}
