@@ -1,15 +1,23 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.tickertile';
+const SCHEME = 'tickertile';
 const LANGUAGES = ['en', 'zh-Hans', 'zh-Hant', 'ja', 'ko', 'fr', 'es', 'de'];
+const ALTERNATE_ICON_IDS = [
+  'daylight',
+  'violet',
+  'pastel',
+  'neon',
+  'terminal',
+  'newsprint',
+  'gold',
+];
 const RELEASE_PROFILES = ['preview', 'production'];
 
 /** Returns `EXPO_PUBLIC_API_URL`. Throws in a release build unless it is an HTTPS URL. */
 function readApiUrl(): string | undefined {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-  const isRelease =
-    process.env.NODE_ENV === 'production' ||
-    RELEASE_PROFILES.includes(process.env.EAS_BUILD_PROFILE ?? '');
+  const { EXPO_PUBLIC_API_URL: apiUrl, EAS_BUILD_PROFILE: profile, NODE_ENV: mode } = process.env;
+  const isRelease = mode === 'production' || RELEASE_PROFILES.includes(profile ?? '');
 
   if (isRelease && URL.parse(apiUrl ?? '')?.protocol !== 'https:') {
     throw new Error(
@@ -19,15 +27,24 @@ function readApiUrl(): string | undefined {
   return apiUrl;
 }
 
+function getAdaptiveIcon(iconId: string) {
+  return {
+    foregroundImage: `./assets/icons/${iconId}/foreground.png`,
+    backgroundImage: `./assets/icons/${iconId}/background.png`,
+    monochromeImage: './assets/icons/monochrome.png',
+  };
+}
+
 export default function createAppConfig(): ExpoConfig {
   return {
     name: 'Tickertile',
     slug: 'tickertile',
-    scheme: 'tickertile',
+    scheme: SCHEME,
     version: '1.0.0',
     platforms: ['ios', 'android'],
     orientation: 'default',
     userInterfaceStyle: 'automatic',
+    icon: './assets/icons/default/icon.png',
     ios: {
       bundleIdentifier: APP_ID,
       supportsTablet: true,
@@ -37,12 +54,34 @@ export default function createAppConfig(): ExpoConfig {
     },
     android: {
       package: APP_ID,
+      adaptiveIcon: getAdaptiveIcon('default'),
+      // An alternate icon disables MainActivity, and its activity-alias copies only these filters.
+      intentFilters: [
+        { action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: SCHEME }] },
+      ],
     },
     plugins: [
       'expo-router',
       'expo-font',
       'expo-background-task',
-      'expo-notifications',
+      ['expo-notifications', { icon: './assets/icons/notification.png', color: '#7c3aed' }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/icons/splash.png',
+          imageWidth: 120,
+          backgroundColor: '#f8fafc',
+          dark: { backgroundColor: '#090e1a' },
+        },
+      ],
+      [
+        'expo-alternate-app-icons',
+        ALTERNATE_ICON_IDS.map((iconId) => ({
+          name: iconId,
+          ios: `./assets/icons/${iconId}/icon.png`,
+          android: getAdaptiveIcon(iconId),
+        })),
+      ],
       ['expo-localization', { supportedLocales: LANGUAGES }],
       ['expo-secure-store', { faceIDPermission: false }],
     ],
