@@ -18,6 +18,8 @@ export function ScreenScrollView({ children, onRefresh }: ScreenScrollViewProps)
     <ScrollView
       contentContainerClassName="grow"
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
       refreshControl={refreshControl}
     >
       <View className="grow gap-2.5 px-3" style={{ paddingBottom: bottom + 16 }}>

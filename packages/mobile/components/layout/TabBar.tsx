@@ -1,10 +1,10 @@
-import type { Tabs } from 'expo-router/js-tabs';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import History from 'lucide-react-native/icons/history';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { mergeClassNames } from '@/lib/theme/mergeClassNames';
 
-export const TABS = [
+const TABS = [
   { routeName: 'index', labelKey: 'common.tabs.map', icon: LayoutDashboard },
   { routeName: 'watchlists', labelKey: 'common.tabs.watchlists', icon: Star },
   { routeName: 'movers', labelKey: 'common.tabs.movers', icon: ArrowUpDown },
@@ -21,9 +21,7 @@ export const TABS = [
   { routeName: 'settings', labelKey: 'common.tabs.settings', icon: Settings },
 ] as const;
 
-type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
-
-export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
+export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View
@@ -36,7 +34,9 @@ export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement
       }}
     >
       {TABS.map(({ routeName, labelKey, icon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
+        const route = state.routes.find(({ name }) => name === routeName);
+        if (!route) return null;
+        const isSelected = route === state.routes[state.index];
         return (
           <Touchable
             key={routeName}
@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={t(labelKey)}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => navigateToTab(route.key)}
             className="flex-1 items-center gap-0.5 pb-1 pt-2"
           >
             <Icon icon={icon} size={22} color={isSelected ? 'accentText' : 'muted'} />
