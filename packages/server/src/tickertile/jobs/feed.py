@@ -1,0 +1,110 @@
+"""The jobs that poll the feed. With several workers, one runs each job and the others skip it."""
+
+import logging
+from collections import Counter, defaultdict
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from sqlalchemy.orm import Session
+
+from tickertile.clock import Clock
+from tickertile.database import Database
+from tickertile.domain.markets import MarketId, get_index_symbol
+from tickertile.errors import TickertileError
+from tickertile.feed.client import Feed
+from tickertile.repositories import tasks
+from tickertile.repositories.locks import try_lock
+from tickertile.repositories.markets import load_members
+from tickertile.services import feed_sync
+from tickertile.services.ingestion.report import IngestionReport
+
+logger = logging.getLogger(__name__)
+
+LISTINGS_INTERVAL = timedelta(hours=1)
+CLOSES_BATCH_SIZE = 100
+# Ten years, and room for a baseline that precedes the start of the longest time frame.
+CLOSES_HISTORY = timedelta(days=3760)
+
+
+@dataclass(frozen=True)
+class FeedJobs:
+    database: Database
+    feed: Feed
+    clock: Clock
+
+    def poll_quotes(self) -> None:
+        with self._begin_task(feed_sync.QUOTES_TASK) as session:
+            if try_lock(session, feed_sync.QUOTES_TASK):
+                _log_skipped_rows(feed_sync.sync_quotes(session, self.feed, self.clock()))
+
+    def sync_catalog(self) -> None:
+        """Load the listings and closes that are due, the S&P 500's first."""
+        with self._begin_task(feed_sync.MARKETS_TASK) as session:
+            if not try_lock(session, feed_sync.MARKETS_TASK):
+                return
+            market_ids = feed_sync.list_feed_markets(self.feed)
+            self._record_markets(market_ids)
+            for group in (market_ids[:1], market_ids[1:]):
+                self._sync_listings(group)
+                self._sync_closes(group)
+
+    def _record_markets(self, market_ids: list[MarketId]) -> None:
+        unlisted_ids = set(MarketId).difference(market_ids)
+        with self.database.begin() as session:
+            tasks.delete_tasks(session, map(feed_sync.get_listings_task, unlisted_ids))
+            tasks.record_success(session, feed_sync.MARKETS_TASK, self.clock())
+
+    def _sync_listings(self, market_ids: list[MarketId]) -> None:
+        for market_id in market_ids:
+            name, now = feed_sync.get_listings_task(market_id), self.clock()
+            with self._begin_task(name) as session:
+                task = tasks.load_tasks(session, name).get(name)
+                if not (task and task.succeeded_at and now - task.succeeded_at < LISTINGS_INTERVAL):
+                    _log_skipped_rows(feed_sync.sync_listings(session, self.feed, market_id, now))
+                    logger.info("Loaded the listings of %s", market_id)
+
+    def _sync_closes(self, market_ids: list[MarketId]) -> None:
+        for symbols, since in self._plan_close_batches(market_ids):
+            is_stored = False
+            with self._begin_task(feed_sync.CLOSES_TASK) as session:
+                report = feed_sync.sync_closes(session, self.feed, symbols, since, self.clock())
+                _log_skipped_rows(report)
+                is_stored = True
+            if not is_stored:
+                return
+
+    def _plan_close_batches(self, market_ids: list[MarketId]) -> Iterator[tuple[list[str], date]]:
+        """Yield the symbols not requested today, with their start dates, small markets first."""
+        with self.database.begin() as session:
+            members, sync_dates = load_members(session), tasks.load_close_sync_dates(session)
+        today = self.clock().date()
+        symbols_by_start: dict[date, list[str]] = defaultdict(list)
+        for market_id in sorted(members.keys() & market_ids, key=lambda key: len(members[key])):
+            for symbol in (get_index_symbol(market_id), *members[market_id]):
+                synced_on = sync_dates.get(symbol)
+                if synced_on != today:
+                    start = synced_on - feed_sync.OVERLAP if synced_on else today - CLOSES_HISTORY
+                    symbols_by_start[start].append(symbol)
+                    sync_dates[symbol] = today
+        for start, symbols in symbols_by_start.items():
+            for offset in range(0, len(symbols), CLOSES_BATCH_SIZE):
+                yield symbols[offset : offset + CLOSES_BATCH_SIZE], start
+
+    @contextmanager
+    def _begin_task(self, name: str) -> Iterator[Session]:
+        """Open a transaction. An expected failure rolls it back and is recorded for `/health`."""
+        try:
+            with self.database.begin() as session:
+                yield session
+        except TickertileError as error:
+            logger.warning("%s failed: %s", name, error.message)
+            with self.database.begin() as session:
+                tasks.record_failure(session, name, error.message)
+
+
+def _log_skipped_rows(report: IngestionReport) -> None:
+    if report.skipped_rows:
+        counts = Counter(row.kind for row in report.skipped_rows)
+        logger.debug("Skipped rows: %s. The first: %s", dict(counts), report.skipped_rows[0])

@@ -1,0 +1,41 @@
+from collections.abc import Iterable
+from datetime import date, datetime
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from tickertile.models.tasks import CloseSyncRow, TaskRow
+from tickertile.repositories.bulk import is_any_of, upsert_rows
+
+
+def load_tasks(session: Session, name_prefix: str = "") -> dict[str, TaskRow]:
+    statement = select(TaskRow).where(TaskRow.name.startswith(name_prefix))
+    return {task.name: task for task in session.scalars(statement.order_by(TaskRow.name))}
+
+
+def record_success(session: Session, name: str, now: datetime, cursor: str | None = None) -> None:
+    _save_task(session, name, {"succeeded_at": now, "error": None, "cursor": cursor})
+
+
+def record_failure(session: Session, name: str, error: str) -> None:
+    _save_task(session, name, {"error": error})
+
+
+def delete_tasks(session: Session, names: Iterable[str]) -> None:
+    session.execute(delete(TaskRow).where(is_any_of(TaskRow.name, names)))
+
+
+def load_close_sync_dates(session: Session) -> dict[str, date]:
+    rows = session.execute(select(CloseSyncRow.symbol, CloseSyncRow.synced_on))
+    return {row.symbol: row.synced_on for row in rows}
+
+
+def save_close_sync_date(session: Session, symbols: Iterable[str], synced_on: date) -> None:
+    rows = ((symbol, synced_on) for symbol in symbols)
+    upsert_rows(session, CloseSyncRow, ("symbol", "synced_on"), rows)
+
+
+def _save_task(session: Session, name: str, values: dict[str, object]) -> None:
+    statement = insert(TaskRow).values(name=name, **values)
+    session.execute(statement.on_conflict_do_update(index_elements=[TaskRow.name], set_=values))

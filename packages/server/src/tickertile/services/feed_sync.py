@@ -1,0 +1,144 @@
+"""The steps that copy the feed into the database. Each is one transaction, safe to repeat."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from datetime import date, datetime, timedelta
+
+from sqlalchemy.orm import Session
+
+from tickertile.domain.markets import MarketId, get_index_symbol
+from tickertile.domain.sectors import find_sector
+from tickertile.errors import FeedError
+from tickertile.feed.client import Feed
+from tickertile.feed.contract import FeedDocument, FeedListing, FeedPrice
+from tickertile.repositories import tasks
+from tickertile.services.ingestion import ingest_batch
+from tickertile.services.ingestion.batch import (
+    Batch,
+    CloseSeries,
+    Listing,
+    Membership,
+    Quote,
+    Split,
+)
+from tickertile.services.ingestion.report import IngestionReport
+
+FEED_TASK_PREFIX = "feed:"
+QUOTES_TASK = "feed:quotes"
+CLOSES_TASK = "feed:closes"
+MARKETS_TASK = "feed:markets"
+
+# Repeated requests reach back this far, to pick up late corrections.
+OVERLAP = timedelta(days=7)
+
+
+def get_listings_task(market_id: MarketId) -> str:
+    return f"feed:listings:{market_id}"
+
+
+def list_feed_markets(feed: Feed) -> list[MarketId]:
+    market_ids = feed.fetch_markets().market_ids
+    if known_ids := [market_id for market_id in MarketId if market_id in market_ids]:
+        return known_ids
+    raise FeedError("GET /markets returned no known market id")
+
+
+def sync_listings(
+    session: Session, feed: Feed, market_id: MarketId, now: datetime
+) -> IngestionReport:
+    document = feed.fetch_listings(market_id)
+    if not document.listings:
+        raise FeedError(f"GET /listings returned no members of {market_id}")
+    quotes = [_to_quote(row.symbol, row.quote) for row in document.listings if row.quote]
+    if document.index:
+        quotes.append(_to_quote(get_index_symbol(market_id), document.index))
+    batch = Batch(
+        as_of=now,
+        listings=[_to_listing(row) for row in document.listings],
+        membership=Membership(
+            market_id=market_id, symbols=[row.symbol for row in document.listings]
+        ),
+        quotes=quotes,
+        confirmed_market_ids=[market_id],
+    )
+    report = _ingest_with_splits(session, feed, document, batch, _get_split_start(session, now))
+    tasks.record_success(session, get_listings_task(market_id), now)
+    return report
+
+
+def sync_closes(
+    session: Session, feed: Feed, symbols: Sequence[str], since: date, now: datetime
+) -> IngestionReport:
+    document = feed.fetch_closes(symbols, since)
+    all_series = [
+        CloseSeries(
+            symbol=row.symbol,
+            dates=row.dates,
+            prices=row.prices,
+            adjusted_through=document.adjusted_through,
+        )
+        for row in document.series
+    ]
+    split_start = min(document.adjusted_through or since, _get_split_start(session, now))
+    batch = Batch(as_of=now, close_series=all_series)
+    report = _ingest_with_splits(session, feed, document, batch, split_start)
+    tasks.save_close_sync_date(session, symbols, now.date())
+    tasks.record_success(session, CLOSES_TASK, now)
+    return report
+
+
+def sync_quotes(session: Session, feed: Feed, now: datetime) -> IngestionReport:
+    task = tasks.load_tasks(session, QUOTES_TASK).get(QUOTES_TASK)
+    cursor = task.cursor if task else None
+    market_ids = list_feed_markets(feed)
+    document = feed.fetch_quotes(cursor)
+    if cursor is None and not document.quotes:
+        raise FeedError("GET /quotes returned no quotes")
+    rates = feed.fetch_exchange_rates()
+    _require_same_origin(document, rates)
+    batch = Batch(
+        as_of=now,
+        quotes=[_to_quote(row.symbol, row) for row in document.quotes],
+        units_per_usd=rates.units_per_usd,
+        confirmed_market_ids=market_ids,
+    )
+    report = _ingest_with_splits(session, feed, document, batch, _get_split_start(session, now))
+    tasks.record_success(session, QUOTES_TASK, now, document.cursor)
+    return report
+
+
+def _get_split_start(session: Session, now: datetime) -> date:
+    """Return a date before which all of the feed's splits have been seen."""
+    task = tasks.load_tasks(session, QUOTES_TASK).get(QUOTES_TASK)
+    return ((task and task.succeeded_at) or now).date() - OVERLAP
+
+
+def _ingest_with_splits(
+    session: Session, feed: Feed, document: FeedDocument, batch: Batch, split_start: date
+) -> IngestionReport:
+    """Ingest `batch` with the splits, fetched after its prices so that none of theirs is missed."""
+    splits_document = feed.fetch_splits(split_start)
+    _require_same_origin(document, splits_document)
+    splits = [Split(**dict(row)) for row in splits_document.splits]
+    batch = replace(batch, is_simulated=document.is_simulated, splits=splits)
+    return ingest_batch(session, batch, batch.as_of)
+
+
+def _require_same_origin(first: FeedDocument, second: FeedDocument) -> None:
+    if first.is_simulated != second.is_simulated:
+        raise FeedError("The feed's documents disagree on isSimulated")
+
+
+def _to_listing(row: FeedListing) -> Listing:
+    values = row.model_dump(by_alias=False, exclude={"quote", "sector"})
+    return Listing(**values, sector=find_sector(row.sector or ""))
+
+
+def _to_quote(symbol: str, row: FeedPrice) -> Quote:
+    return Quote(
+        symbol=symbol,
+        price=row.price,
+        as_of=row.as_of,
+        previous_close=row.previous_close,
+        volume=row.volume,
+    )
