@@ -1,0 +1,1 @@
+"""Parsers that turn operators' files into typed records. Nothing here touches the database."""
