@@ -58,20 +58,25 @@ export function createMapValues(
   };
 }
 
-/** An "N smaller" tile has its members' change as a group, or their median of any other metric. */
-export function getTileValue(
-  tile: Tile,
-  { metric, caps, changes, metricValues }: MapValues,
-): number | null {
+/** An "N smaller" tile has its members' change as a group. */
+export function getTileChange(tile: Tile, { caps, changes }: MapValues): number | null {
+  return isMergedTile(tile)
+    ? getGroupChange(caps, changes, tile.memberIndexes)
+    : (changes[tile.memberIndexes[0]] ?? null);
+}
+
+/** For a metric other than change, an "N smaller" tile has its members' median. */
+export function getTileValue(tile: Tile, values: MapValues): number | null {
+  const { metric, metricValues } = values;
   if (!isMergedTile(tile)) return metricValues[tile.memberIndexes[0]] ?? null;
-  if (metric === 'change') return getGroupChange(caps, changes, tile.memberIndexes);
+  if (metric === 'change') return getTileChange(tile, values);
   return median(tile.memberIndexes, (index) => metricValues[index]) ?? null;
 }
 
 export function colorMap(
   geometry: MapGeometry,
   values: MapValues,
-  { formatter, measureText }: MapText,
+  { formatter, painter: { measureText } }: MapText,
 ): MapColoring {
   const tileLabels: TileLabel[] = [];
   const colorIndexes = geometry.tiles.map(({ tile, labelRect, title }) => {

@@ -1,16 +1,11 @@
 import type { Formatter } from '@/lib/format/formatter';
 import type { NamedSecurity } from '@/lib/market/securityNames';
-import {
-  canHoldTitle,
-  fitHeaderName,
-  fitTitle,
-  type FittedTitle,
-  type MeasureText,
-} from '@/lib/treemap/fitLabel';
+import { canHoldTitle, fitHeaderName, fitTitle, type FittedTitle } from '@/lib/treemap/fitLabel';
 import { insetTile } from '@/lib/treemap/insetTile';
 import type { Group, GroupLevel, Rect, Tile, TreemapLayout } from '@/lib/treemap/types';
 import { isMergedTile } from '@/lib/treemap/zoom';
 
+import type { TextPainter } from './textPainter';
 import { createTitleReader } from './tileTitles';
 
 export const HEADER_FONT_SIZE = 10.5;
@@ -18,10 +13,10 @@ export const HEADER_PADDING = 2.5;
 /** The space between a header's name and its change. */
 export const HEADER_SEPARATOR = '  ';
 
-/** The translated text of a map, and the means to measure it. */
+/** The translated text of a map, and the means to measure and draw it. */
 export interface MapText {
   formatter: Formatter;
-  measureText: MeasureText;
+  painter: TextPainter;
   /** Returns the full name of a group, then any shorter ones. */
   getGroupNames: (level: GroupLevel) => readonly string[];
   getSmallerTitle: (memberCount: number) => string;
@@ -56,7 +51,7 @@ function excludeHeader(rect: Rect, group: Group): Rect {
 
 function fitHeaders(
   groups: readonly Group[],
-  { formatter, measureText, getGroupNames }: MapText,
+  { formatter, painter: { measureText }, getGroupNames }: MapText,
 ): HeaderGeometry[] {
   const typicalChangeWidth = measureText(HEADER_SEPARATOR + formatter.formatChange(-1), 'header');
   return groups.flatMap((group) => {
@@ -94,7 +89,7 @@ export function createMapGeometry(
     const labelRect =
       layout.hasOverlayHeaders && tile.group ? excludeHeader(drawnRect, tile.group) : drawnRect;
     const title = canHoldTitle(labelRect)
-      ? fitTitle(getTitle(tile), labelRect, text.measureText)
+      ? fitTitle(getTitle(tile), labelRect, text.painter.measureText)
       : null;
     return { tile, drawnRect, labelRect, title };
   });

@@ -1,4 +1,5 @@
 import { TIME_FRAMES } from '@/lib/market/constants';
+import { hasSameMembers } from '@/lib/market/mapData';
 import type { Rect } from '@/lib/treemap/types';
 import { findZoomRect } from '@/lib/treemap/zoom';
 
@@ -23,7 +24,8 @@ function chooseZoom(previous: MapScene, next: MapScene): MapTransition | null {
   const previousLayout = previous.geometry.layout;
   const nextLayout = next.geometry.layout;
   const depthChange = nextLayout.zoomPath.length - previousLayout.zoomPath.length;
-  if (depthChange === 0 || previous.data.membersVersion !== next.data.membersVersion) return null;
+  if (depthChange === 0 || !hasSameMembers(previous.data.securities, next.data.securities))
+    return null;
   const rect =
     depthChange > 0
       ? findZoomRect(previousLayout, nextLayout)

@@ -8,8 +8,10 @@ const EDGE_WIDTH = 96;
 /** The share of a zoom after which the inner level hides the outer one. */
 const ZOOM_FADE_SHARE = 0.6;
 
-/** The bottom image, the top image, and the strips of the top image. */
-export const LAYER_COUNT = 2 + EDGE_STRIP_COUNT;
+/** The first layer draws the bottom image and the second the top image, both without blending. */
+export const OPAQUE_LAYER_COUNT = 2;
+/** The layers after those blend the top image over them. */
+export const LAYER_COUNT = OPAQUE_LAYER_COUNT + EDGE_STRIP_COUNT;
 
 /** One draw call: an image stretched over `rect` and cut to `clip`. */
 export interface Layer {
@@ -75,14 +77,14 @@ function getZoomLayers(zoomRect: Rect, depth: number, bounds: Rect): Layer[] {
   };
   return [
     { rect: outerRect, clip: bounds, opacity: 1 },
+    HIDDEN_LAYER,
     { rect: innerRect, clip: bounds, opacity: Math.min(1, depth / ZOOM_FADE_SHARE) },
   ];
 }
 
 /**
  * Returns the draw calls of one animation frame: at most `LAYER_COUNT`, whatever the tile count.
- * The first draws the bottom image and the others the top image. The new image is on top, except
- * in a zoom out.
+ * The new image is on top, except in a zoom out.
  */
 export function getTransitionLayers(
   transition: MapTransition,
@@ -96,7 +98,7 @@ export function getTransitionLayers(
     case 'cut':
       return [HIDDEN_LAYER, fullLayer];
     case 'crossfade':
-      return [fullLayer, { ...fullLayer, opacity: progress }];
+      return [fullLayer, HIDDEN_LAYER, { ...fullLayer, opacity: progress }];
     case 'sweep':
       return getSweepLayers(transition.isLeftward, progress, viewport);
     case 'zoomIn':

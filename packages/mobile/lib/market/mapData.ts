@@ -2,13 +2,13 @@ import type { Snapshot, TimeFrame } from '@/lib/api/types';
 
 import type { MarketData } from './types';
 
+const MEMBER_FIELDS = ['symbol', 'shortName', 'localName', 'sector', 'industry'] as const;
+
 export type NumberColumn = readonly (number | null)[];
 
 /** The securities of a map at one time frame. Index `i` of each array is one security. */
 export interface MapData {
   securities: readonly Snapshot[];
-  /** Changes when the securities or their order change. */
-  membersVersion: string;
   timeFrame: TimeFrame;
   changes: NumberColumn;
   prices: NumberColumn;
@@ -18,7 +18,6 @@ export interface MapData {
 export function selectMapData({ securities, returns }: MarketData, timeFrame: TimeFrame): MapData {
   return {
     securities,
-    membersVersion: returns.membersVersion,
     timeFrame,
     changes: returns.changePct[timeFrame],
     prices: returns.prices,
@@ -30,12 +29,22 @@ export function selectMapData({ securities, returns }: MarketData, timeFrame: Ti
 export function createMapData(snapshots: readonly Snapshot[], timeFrame: TimeFrame): MapData {
   return {
     securities: snapshots,
-    membersVersion: snapshots.map(({ symbol }) => symbol).join(),
     timeFrame,
     changes: snapshots.map(({ changePct }) => changePct),
     prices: snapshots.map(({ price }) => price),
     volumes: snapshots.map(({ volume }) => volume),
   };
+}
+
+/** Returns whether both lists have the same securities in the same order, names and groups. */
+export function hasSameMembers(first: readonly Snapshot[], second: readonly Snapshot[]): boolean {
+  if (first === second) return true;
+  return (
+    first.length === second.length &&
+    first.every((security, index) =>
+      MEMBER_FIELDS.every((field) => security[field] === second[index]?.[field]),
+    )
+  );
 }
 
 export type CapFields = Pick<Snapshot, 'marketCap' | 'marketCapUsd' | 'currency'>;
@@ -52,4 +61,17 @@ export function getCapWeights(securities: readonly CapFields[]): number[] {
     const cap = usesLocalCurrency ? marketCap : marketCapUsd;
     return cap !== null && cap > 0 && cap < Infinity ? cap : 0;
   });
+}
+
+/** Returns the security at `index` with its latest price and its change in the map's time frame. */
+export function getCurrentSnapshot(data: MapData, index: number): Snapshot | undefined {
+  const security = data.securities[index];
+  return (
+    security && {
+      ...security,
+      frame: data.timeFrame,
+      price: data.prices[index] ?? null,
+      changePct: data.changes[index] ?? null,
+    }
+  );
 }

@@ -1,4 +1,5 @@
 import { layoutTreemap, type LayoutOptions } from './layoutTreemap';
+import { selectMembers } from './members';
 import type { Rect, Tile, TreemapLayout, TreemapSecurity, ZoomLevel, ZoomPath } from './types';
 
 /** The area, in square points, of a tile that a finger can hit. */
@@ -61,4 +62,11 @@ export function findZoomRect(
   const right = Math.max(...tiles.map((tile) => tile.x + tile.width));
   const bottom = Math.max(...tiles.map((tile) => tile.y + tile.height));
   return { x, y, width: right - x, height: bottom - y };
+}
+
+/** Drops the last levels of `zoomPath` until it has members. A path that has them keeps its identity. */
+export function trimZoomPath(securities: readonly TreemapSecurity[], zoomPath: ZoomPath): ZoomPath {
+  if (zoomPath.length === 0 || selectMembers(securities, zoomPath, 'equal').length > 0)
+    return zoomPath;
+  return trimZoomPath(securities, zoomPath.slice(0, -1));
 }

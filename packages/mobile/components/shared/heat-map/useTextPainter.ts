@@ -1,0 +1,55 @@
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
+import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
+import { SourceSerif4_500Medium } from '@expo-google-fonts/source-serif-4/500Medium';
+import { SourceSerif4_700Bold } from '@expo-google-fonts/source-serif-4/700Bold';
+import { loadData, Skia } from '@shopify/react-native-skia';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+import { createTextPainter, type TextPainter } from '@/lib/heat-map/textPainter';
+import type { MapFontFamily } from '@/lib/theme/mapThemes';
+
+const FONT_FILES: [MapFontFamily, number][] = [
+  ['Inter', Inter_500Medium],
+  ['Inter', Inter_600SemiBold],
+  ['Inter', Inter_700Bold],
+  ['JetBrains Mono', JetBrainsMono_500Medium],
+  ['JetBrains Mono', JetBrainsMono_700Bold],
+  ['Source Serif 4', SourceSerif4_500Medium],
+  ['Source Serif 4', SourceSerif4_700Bold],
+];
+
+type TextPainters = Record<MapFontFamily, TextPainter>;
+
+async function loadTextPainters(): Promise<TextPainters> {
+  const fontProvider = Skia.TypefaceFontProvider.Make();
+  await Promise.all(
+    FONT_FILES.map(async ([fontFamily, fontFile]) => {
+      const typeface = await loadData(fontFile, (data) =>
+        Skia.Typeface.MakeFreeTypeFaceFromData(data),
+      );
+      if (!typeface) throw new Error(`A font file of ${fontFamily} is not a typeface`);
+      fontProvider.registerFont(typeface, fontFamily);
+    }),
+  );
+  return {
+    Inter: createTextPainter(Skia, fontProvider, 'Inter'),
+    'JetBrains Mono': createTextPainter(Skia, fontProvider, 'JetBrains Mono'),
+    'Source Serif 4': createTextPainter(Skia, fontProvider, 'Source Serif 4'),
+  };
+}
+
+// The fonts are loaded once and shared by every map. Skia's `useFonts` would load them on each mount.
+const useTextPainters = create<TextPainters | null>(() => null);
+let loadPromise: Promise<void> | undefined;
+
+/** Returns null until the map fonts have loaded. */
+export function useTextPainter(fontFamily: MapFontFamily): TextPainter | null {
+  useEffect(() => {
+    loadPromise ??= loadTextPainters().then((painters) => useTextPainters.setState(painters, true));
+  }, []);
+  return useTextPainters((painters) => painters?.[fontFamily] ?? null);
+}

@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+/** Follows the system setting while the app runs. Reanimated's hook reads it only at launch. */
+export function useIsMotionReduced(): boolean {
+  const [isMotionReduced, setIsMotionReduced] = useState(useReducedMotion());
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+  return isMotionReduced;
+}
