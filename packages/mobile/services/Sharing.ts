@@ -1,5 +1,5 @@
 import type { RefObject } from 'react';
-import type { View } from 'react-native';
+import type { HostInstance } from 'react-native';
 
 export interface ShareOptions {
   /** Without an extension. */
@@ -9,5 +9,5 @@ export interface ShareOptions {
 
 export interface Sharing {
   /** Captures the view as a PNG and opens the share sheet. Resolves when the sheet closes. */
-  shareView: (viewRef: RefObject<View | null>, options: ShareOptions) => Promise<void>;
+  shareView: (viewRef: RefObject<HostInstance | null>, options: ShareOptions) => Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
 import { FREE_ENTITLEMENT, type Entitlement, type PlanId } from '@/lib/plan/entitlement';
+import type { StoreEntitlement } from '@/lib/plan/storeEntitlement';
 import type { Billing, Product } from '@/services/Billing';
 
 export type PurchaseOutcome = 'completed' | 'pending' | 'cancelled' | 'failed';
@@ -32,7 +33,9 @@ export function createSupporterEntitlement(
   return { isSupporter: true, plan: planId, expiresAt, inTrial, willRenew: true };
 }
 
-export function createFakeBilling(initialEntitlement: Entitlement = FREE_ENTITLEMENT): FakeBilling {
+export function createFakeBilling(
+  initialEntitlement: StoreEntitlement = FREE_ENTITLEMENT,
+): FakeBilling {
   const listeners = new Set<(entitlement: Entitlement) => void>();
   let entitlement = initialEntitlement;
 
