@@ -17,6 +17,8 @@ interface CachedQueryOptions<Data> {
   /** Milliseconds from `fetchedAt` to the next refresh. Omit it for no periodic refresh. */
   getRefreshInterval?: (data: Data, fetchedAt: number) => number;
   isEnabled?: boolean;
+  /** For data that rarely changes: within this time, opening the app does not refresh it. */
+  staleTime?: number;
 }
 
 /** Stores a response whole, under its query key. */
@@ -36,10 +38,15 @@ export function createCacheAccess<Data>(
  * After a failed request, `isError` is true and `data` is the last good value, if there is one.
  */
 export function useCachedQuery<Data>(options: CachedQueryOptions<Data>): UseQueryResult<Data> {
-  const { queryKey, fetchData, cache, getRefreshInterval, isEnabled = true } = options;
+  const { queryKey, fetchData, cache, getRefreshInterval, isEnabled = true, staleTime } = options;
   return useQuery<Data>({
     queryKey,
     enabled: isEnabled,
+    ...(staleTime !== undefined && {
+      staleTime,
+      refetchOnWindowFocus: true,
+      refetchOnReconnect: true,
+    }),
     subscribed: useIsFocused(),
     queryFn: async ({ client }) => {
       if (client.getQueryData(queryKey) === undefined) {

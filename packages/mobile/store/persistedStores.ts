@@ -1,8 +1,9 @@
+import { useAlerts } from './alerts';
 import { useEntitlement } from './entitlement';
 import { useRecentSearches } from './recentSearches';
 import { useSettings } from './settings';
 
-export const PERSISTED_STORES = [useSettings, useEntitlement, useRecentSearches];
+export const PERSISTED_STORES = [useSettings, useEntitlement, useRecentSearches, useAlerts];
 
 let firstLoad: Promise<unknown> | undefined;
 

@@ -1,12 +1,12 @@
-import { scaleToCompactUnit } from "./compactUnits";
-import type { AppLocale } from "./languages";
+import { scaleToCompactUnit } from './compactUnits';
+import type { AppLocale } from './languages';
 
-export const MISSING_VALUE = "—";
-const MINUS_SIGN = "−";
-const PENCE = "GBp";
-const ZERO_DECIMAL_CURRENCIES = ["JPY", "KRW"];
+export const MISSING_VALUE = '—';
+const MINUS_SIGN = '−';
+const PENCE = 'GBp';
+const ZERO_DECIMAL_CURRENCIES = ['JPY', 'KRW'];
 
-export type Trend = "up" | "down" | "flat";
+export type Trend = 'up' | 'down' | 'flat';
 
 /** Every function returns `MISSING_VALUE` for null. Percentages are in percent: 1.5 is 1.5%. */
 export interface NumberFormatter {
@@ -17,11 +17,7 @@ export interface NumberFormatter {
   formatChange: (value: number | null, fractionDigits?: number) => string;
   formatPrice: (value: number | null, currency: string) => string;
   /** A difference in price, with a sign and the precision of `price`. */
-  formatPriceChange: (
-    value: number | null,
-    price: number,
-    currency: string,
-  ) => string;
+  formatPriceChange: (value: number | null, price: number, currency: string) => string;
   formatCompactNumber: (value: number | null) => string;
   /** A market cap. For the currency `GBp`, `value` is in pounds. */
   formatCompactMoney: (value: number | null, currency: string) => string;
@@ -29,27 +25,22 @@ export interface NumberFormatter {
 
 /** Returns the direction of `value` as printed with `fractionDigits`: −0.001 is flat. */
 export function getTrend(value: number | null, fractionDigits = 2): Trend {
-  if (value === null || Math.abs(value) < 0.5 / 10 ** fractionDigits)
-    return "flat";
-  return value > 0 ? "up" : "down";
+  if (value === null || Math.abs(value) < 0.5 / 10 ** fractionDigits) return 'flat';
+  return value > 0 ? 'up' : 'down';
 }
 
-const SIGNS: Record<Trend, string> = { up: "+", down: MINUS_SIGN, flat: "" };
+const SIGNS: Record<Trend, string> = { up: '+', down: MINUS_SIGN, flat: '' };
 
-function getPriceDigits(
+export function getPriceDigits(
   price: number,
   currency: string,
 ): [minimum: number, maximum: number] {
-  if (ZERO_DECIMAL_CURRENCIES.includes(currency))
-    return [0, price < 10_000 ? 1 : 0];
+  if (ZERO_DECIMAL_CURRENCIES.includes(currency)) return [0, price < 10_000 ? 1 : 0];
   if (currency === PENCE) return [0, 2];
   return [2, price < 1 ? 4 : 2];
 }
 
-export function createNumberFormatter({
-  language,
-  tag,
-}: AppLocale): NumberFormatter {
+export function createNumberFormatter({ language, tag }: AppLocale): NumberFormatter {
   const intlFormats = new Map<string, Intl.NumberFormat>();
 
   function formatMagnitude(
@@ -58,11 +49,11 @@ export function createNumberFormatter({
     maximum: number,
     currency?: string,
   ): string {
-    const cacheKey = `${minimum}/${maximum}/${currency ?? ""}`;
+    const cacheKey = `${minimum}/${maximum}/${currency ?? ''}`;
     let intlFormat = intlFormats.get(cacheKey);
     if (!intlFormat) {
       intlFormat = new Intl.NumberFormat(tag, {
-        ...(currency && { style: "currency", currency }),
+        ...(currency && { style: 'currency', currency }),
         minimumFractionDigits: minimum,
         maximumFractionDigits: maximum,
       });
@@ -72,21 +63,19 @@ export function createNumberFormatter({
   }
 
   const decimalSeparator = formatMagnitude(0, 1, 1).charAt(1);
-  const percentSuffix = new Intl.NumberFormat(tag, { style: "percent" })
-    .format(0)
-    .slice(1);
+  const percentSuffix = new Intl.NumberFormat(tag, { style: 'percent' }).format(0).slice(1);
 
   // A map formats hundreds of labels for each time frame, and Intl calls are slow on Hermes.
   function formatFixed(value: number, fractionDigits: number): string {
     const magnitude = Math.abs(value);
     return magnitude < 999
-      ? magnitude.toFixed(fractionDigits).replace(".", decimalSeparator)
+      ? magnitude.toFixed(fractionDigits).replace('.', decimalSeparator)
       : formatMagnitude(magnitude, fractionDigits, fractionDigits);
   }
 
   function formatNumber(value: number | null, fractionDigits = 0): string {
     if (value === null) return MISSING_VALUE;
-    const sign = getTrend(value, fractionDigits) === "down" ? MINUS_SIGN : "";
+    const sign = getTrend(value, fractionDigits) === 'down' ? MINUS_SIGN : '';
     return sign + formatFixed(value, fractionDigits);
   }
 
@@ -111,9 +100,7 @@ export function createNumberFormatter({
     decimalSeparator,
     formatNumber,
     formatPercent: (value, fractionDigits = 2) =>
-      value === null
-        ? MISSING_VALUE
-        : formatNumber(value, fractionDigits) + percentSuffix,
+      value === null ? MISSING_VALUE : formatNumber(value, fractionDigits) + percentSuffix,
     formatChange: (value, fractionDigits = 2) =>
       value === null
         ? MISSING_VALUE
@@ -129,6 +116,6 @@ export function createNumberFormatter({
           formatMoney(value, price, currency),
     formatCompactNumber: (value) => formatCompact(value),
     formatCompactMoney: (value, currency) =>
-      formatCompact(value, currency === PENCE ? "GBP" : currency),
+      formatCompact(value, currency === PENCE ? 'GBP' : currency),
   };
 }

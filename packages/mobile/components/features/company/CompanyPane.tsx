@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AlertButton } from '@/components/features/alerts/AlertButton';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { DataStatus } from '@/components/shared/DataStatus';
@@ -74,7 +75,9 @@ export function CompanyPane({ symbol, onClose }: CompanyPaneProps): ReactElement
         title={labels?.title ?? symbol}
         subtitle={security && `${labels?.subtitle} · ${security.exchange}`}
         onClose={onClose}
-      />
+      >
+        {security && <AlertButton security={security} />}
+      </ScreenHeader>
       <ScreenScrollView onRefresh={isUnknown ? undefined : refresh}>
         {renderContent()}
       </ScreenScrollView>
