@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { mergeClassNames } from '@/lib/theme/mergeClassNames';
 
-const TABS = [
+export const TABS = [
   { routeName: 'index', labelKey: 'common.tabs.map', icon: LayoutDashboard },
   { routeName: 'watchlists', labelKey: 'common.tabs.watchlists', icon: Star },
   { routeName: 'movers', labelKey: 'common.tabs.movers', icon: ArrowUpDown },
