@@ -1,0 +1,1 @@
+"""Notification text and its delivery to a push gateway."""
