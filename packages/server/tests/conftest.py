@@ -4,11 +4,13 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
 
+import hypothesis
 import pytest
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
 from sqlalchemy.orm import Session, sessionmaker
 
+from tests.fake_feed import FakeFeedServer
 from tests.helpers import FixedClock, Ingest, create_scratch_database
 from tickertile.app import create_app
 from tickertile.config import Settings
@@ -82,6 +84,11 @@ def settings() -> Settings:
 
 
 @pytest.fixture
+def feed_server() -> FakeFeedServer:
+    return FakeFeedServer()
+
+
+@pytest.fixture
 def feed() -> Feed | None:
     return None
 
@@ -107,3 +114,7 @@ def ingest(database: Database, clock: FixedClock) -> Ingest:
             return ingest_batch(session, batch, clock.now)
 
     return ingest_fields
+
+
+hypothesis.settings.register_profile("repeatable", deadline=None, derandomize=True, database=None)
+hypothesis.settings.load_profile("repeatable")

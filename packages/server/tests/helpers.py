@@ -3,16 +3,17 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from os import environ
 from typing import Any, Protocol
 from uuid import uuid4
 
+from fastapi.testclient import TestClient
 from sqlalchemy import make_url, text
 
 from tickertile.database import create_database
 from tickertile.domain.markets import MarketId
-from tickertile.services.ingestion.batch import Listing, Membership, Quote
+from tickertile.services.ingestion.batch import CloseSeries, Listing, Membership, Quote
 from tickertile.services.ingestion.report import IngestionReport
 
 NOW = datetime(2026, 3, 4, 15, tzinfo=UTC)  # A Wednesday, 10:00 in New York.
@@ -57,3 +58,29 @@ def create_scratch_database() -> Iterator[str]:
         finally:
             connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
     engine.dispose()
+
+
+def make_closes(
+    symbol: str, prices_by_date: dict[str, float], adjusted_through: date | None = None
+) -> CloseSeries:
+    return CloseSeries(
+        symbol=symbol,
+        dates=[date.fromisoformat(day) for day in prices_by_date],
+        prices=list(prices_by_date.values()),
+        adjusted_through=adjusted_through,
+    )
+
+
+def get_snapshot(client: TestClient, symbol: str, frame: str = "1D") -> dict[str, Any]:
+    rows: list[dict[str, Any]] = client.get(f"/snapshots?symbols={symbol}&frame={frame}").json()
+    return rows[0]
+
+
+def get_field_by_symbol(client: TestClient, field: str, market_id: str = "sp500") -> dict[str, Any]:
+    rows = client.get(f"/markets/{market_id}/snapshots").json()
+    return {row["symbol"]: row[field] for row in rows}
+
+
+def get_returns(client: TestClient, market_id: str = "sp500") -> dict[str, Any]:
+    returns: dict[str, Any] = client.get(f"/markets/{market_id}/returns").json()
+    return returns

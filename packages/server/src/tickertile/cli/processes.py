@@ -57,6 +57,11 @@ def serve_api(
 @app.command("worker")
 def run_worker() -> None:
     """Poll the feed, keep the trading calendars current and send notifications."""
+    start_worker(_create_push_sender(load_settings()))
+
+
+def start_worker(push_sender: PushSender | None) -> None:
+    """Run the worker until the process is ended."""
     # Imported here because it loads pandas, which would slow the start of every other command.
     from tickertile.worker import create_worker
 
@@ -65,9 +70,7 @@ def run_worker() -> None:
     # Every job is transactional, so Ctrl-C can end the process at once, as SIGTERM does.
     signal.signal(signal.SIGINT, signal.SIG_DFL)
     with open_database() as database:
-        create_worker(
-            settings, database, create_feed(settings), _create_push_sender(settings)
-        ).start()
+        create_worker(settings, database, create_feed(settings), push_sender).start()
 
 
 @app.command("openapi")

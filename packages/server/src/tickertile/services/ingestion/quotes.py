@@ -75,7 +75,7 @@ def _read_quote(context: IngestionContext, quote: Quote) -> LatestQuote:
 
 
 def _keep_change(change_pct: float | None) -> float | None:
-    return keep_finite(change_pct) if change_pct is not None and change_pct > -100 else None
+    return keep_finite(float(change_pct)) if change_pct is not None and change_pct > -100 else None
 
 
 def _complete_quote(quote: LatestQuote, previous: LatestQuote) -> LatestQuote:
