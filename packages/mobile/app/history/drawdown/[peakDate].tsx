@@ -1,0 +1,1 @@
+export { DrawdownScreen as default } from '@/components/features/history/DrawdownScreen';

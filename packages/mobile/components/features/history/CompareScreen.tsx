@@ -1,0 +1,51 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { Card } from '@/components/ui/Card';
+import { findDrawdown, formatDrawdownYears, getRank, RANK_CRITERIA } from '@/lib/history/drawdowns';
+
+import { ComparisonCard } from './ComparisonCard';
+import { DrawdownRanking } from './DrawdownRanking';
+import { MissingEntry } from './MissingEntry';
+import { StatisticsRow } from './StatisticsRow';
+import { useHistory } from './useHistory';
+import { useHistoryText } from './useHistoryText';
+
+/** Compares the drawdown with the `peakDate` parameter, or else the latest, with all others. */
+export function CompareScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { getDrawdownName } = useHistoryText();
+  const { history, isPending } = useHistory();
+  const { peakDate } = useLocalSearchParams<{ peakDate?: string }>();
+  const drawdown = peakDate ? findDrawdown(history, peakDate) : history.drawdowns.at(-1);
+  if (!drawdown) return <MissingEntry isPending={isPending} />;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('history.compare.title')}
+        subtitle={`${formatDrawdownYears(drawdown)} · ${getDrawdownName(drawdown, history)}`}
+      />
+      <ScreenScrollView>
+        <Card>
+          <StatisticsRow
+            items={RANK_CRITERIA.map((criterion) => ({
+              label: t(`history.compare.${criterion}Rank`),
+              value: t('history.outOf', {
+                value: getRank(drawdown, history, criterion),
+                total: history.drawdowns.length,
+              }),
+              className: 'text-xl',
+            }))}
+          />
+        </Card>
+        <ComparisonCard key={drawdown.peakDate} drawdown={drawdown} history={history} />
+        <DrawdownRanking drawdown={drawdown} history={history} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
