@@ -43,7 +43,7 @@ export function createColorScale(
   values: readonly (number | null)[],
 ): ColorScale | null {
   if (metric === 'change') return createChangeScale(timeFrame);
-  const sortedValues = Float64Array.from(values.filter((value) => value !== null)).sort();
+  const sortedValues = [...Float64Array.from(values.filter((value) => value !== null)).sort()];
   const [low, middle, high] = [0.05, 0.5, 0.95].map((share) => quantileSorted(sortedValues, share));
   if (low === undefined || middle === undefined || high === undefined) return null;
   return { low, middle, high, isReversed: LOWER_IS_UP_METRICS.includes(metric) };

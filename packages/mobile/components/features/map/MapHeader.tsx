@@ -58,6 +58,7 @@ export function MapHeader({
           <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onZoomOut} />
           <Text
             role="heading"
+            testID="zoom-title"
             className={
               groupName.length > MAX_LARGE_TITLE_LENGTH
                 ? 'flex-1 font-extrabold'

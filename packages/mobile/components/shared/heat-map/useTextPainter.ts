@@ -6,8 +6,7 @@ import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold
 import { SourceSerif4_500Medium } from '@expo-google-fonts/source-serif-4/500Medium';
 import { SourceSerif4_700Bold } from '@expo-google-fonts/source-serif-4/700Bold';
 import { loadData, Skia } from '@shopify/react-native-skia';
-import { useEffect } from 'react';
-import { create } from 'zustand';
+import { useEffect, useState } from 'react';
 
 import { createTextPainter, type TextPainter } from '@/lib/heat-map/textPainter';
 import type { MapFontFamily } from '@/lib/theme/mapThemes';
@@ -43,13 +42,14 @@ async function loadTextPainters(): Promise<TextPainters> {
 }
 
 // The fonts are loaded once and shared by every map. Skia's `useFonts` would load them on each mount.
-const useTextPainters = create<TextPainters | null>(() => null);
-let loadPromise: Promise<void> | undefined;
+let loadPromise: Promise<TextPainters> | undefined;
 
 /** Returns null until the map fonts have loaded. */
 export function useTextPainter(fontFamily: MapFontFamily): TextPainter | null {
+  const [painters, setPainters] = useState<TextPainters>();
   useEffect(() => {
-    loadPromise ??= loadTextPainters().then((painters) => useTextPainters.setState(painters, true));
+    loadPromise ??= loadTextPainters();
+    void loadPromise.then(setPainters);
   }, []);
-  return useTextPainters((painters) => painters?.[fontFamily] ?? null);
+  return painters?.[fontFamily] ?? null;
 }
