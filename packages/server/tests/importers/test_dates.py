@@ -34,6 +34,12 @@ def test_spelling_does_not_change_the_date(spelling: str) -> None:
     assert batch.close_series[0].dates == [date(2026, 1, 30)]
 
 
+def test_a_time_in_utc_gives_the_date_at_the_exchange() -> None:
+    batch = parse_price_file("date,close\n2026-01-29 15:00:00+00:00,10\n", symbol="7203.T")
+
+    assert batch.close_series[0].dates == [date(2026, 1, 30)]
+
+
 def test_a_later_cell_settles_the_order_of_its_column() -> None:
     batch = parse_price_file("date,close\n02/01/2026,10\n13/01/2026,11\n")
 

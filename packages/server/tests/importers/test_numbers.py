@@ -45,6 +45,10 @@ def test_a_later_cell_settles_the_separator_of_its_column() -> None:
     assert batch.close_series[0].prices == [1234, 1240.5]
 
 
+def test_exponent_notation_is_not_ambiguous() -> None:
+    assert parse_price_file("date;close\n2026-01-02;1.246E+01\n").close_series[0].prices == [12.46]
+
+
 def test_another_column_settles_an_ambiguous_column() -> None:
     batch = parse_listing_file("symbol;price;market cap\nACME;176,100;900,000,000,000\n")
 

@@ -11,6 +11,7 @@ from tickertile.domain.markets import MarketId
 from tickertile.domain.time_frames import TimeFrame
 from tickertile.importers.errors import MAX_FILE_BYTES, FileTooLargeError, ImportFileError
 from tickertile.importers.reader import read_rows
+from tickertile.importers.report import ImportReport
 
 LISTING = "symbol,name,price\nACME,Société Acme,12.5\nBOLT,Bolt Inc,7\n"
 
@@ -59,6 +60,12 @@ def test_reads_east_asian_encodings(content: str, market_id: MarketId, encoding:
     expected = parse_listing_file(content, market_id)
 
     assert parse_listing_file(content.encode(encoding), market_id) == expected
+
+
+def test_valid_utf8_is_never_read_as_another_encoding() -> None:
+    batch = parse_listing_file("symbol,name\nACME,Geë Mîfä-Tiçnüsö\n")
+
+    assert batch.listings[0].name == "Geë Mîfä-Tiçnüsö"
 
 
 def test_encoding_option_reads_an_undetected_encoding() -> None:
@@ -123,7 +130,7 @@ def test_refuses_a_file_over_the_limit(tmp_path: Path) -> None:
         file.truncate(MAX_FILE_BYTES + 1)
 
     with pytest.raises(FileTooLargeError, match="100 MB"):
-        read_rows(path, len, None)
+        read_rows(path, len, None, ImportReport())
 
 
 def test_refuses_a_workbook_that_expands_over_the_limit() -> None:

@@ -1,7 +1,9 @@
 """Date parsing. The order of day and month is decided once per column."""
 
 import re
-from datetime import date, timedelta
+from contextlib import suppress
+from datetime import date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
 
 from babel.dates import get_month_names
 
@@ -16,7 +18,7 @@ _TWO_DIGIT_YEAR_PIVOT = 69  # The POSIX rule: 69 to 99 are 1969 to 1999.
 _TIME_SUFFIX = re.compile(r",?[ T]\d{1,2}:\d{2}.*")
 _YEAR_FIRST = re.compile(r"(\d{4})[-/.年년] ?(\d{1,2})[-/.月월] ?(\d{1,2})[.日일]?")
 _COMPACT = re.compile(r"(\d{4})(\d{2})(\d{2})")
-_SERIAL = re.compile(r"(\d{5})(?:[.,]\d+)?")
+_SERIAL = re.compile(r"(\d{5}|[3-9]\d{3})(?:[.,]\d+)?")  # Lower numbers could be years.
 _YEAR_LAST = re.compile(r"(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})")
 _MONTH_WORD = r"(?P<month>[^\W\d_]{3,10})"
 _NAMED_MONTH_PATTERNS = (
@@ -49,6 +51,19 @@ def parse_date(text: str, order: DateOrder) -> date | None:
             month_number = _MONTH_NUMBERS[match["month"].casefold()]
             return _build_date(match["year"], month_number, match["day"])
     return None
+
+
+def localize_time(text: str, time_zone: ZoneInfo) -> str:
+    """Rewrite an ISO time with an offset as its date in `time_zone`; return other text as it is.
+
+    Tokyo's 14 April is exported as `04-14 00:00+09:00` or `04-13 15:00+00:00`. A midnight always
+    stands for the date that is written.
+    """
+    with suppress(ValueError, OverflowError):
+        moment = datetime.fromisoformat(text)
+        if moment.tzinfo and moment.time() != time.min:
+            return moment.astimezone(time_zone).date().isoformat()
+    return text
 
 
 def read_dates(table: Table, options: ImportOptions) -> list[date | None]:

@@ -4,7 +4,7 @@ import re
 
 from tickertile.domain.markets import MARKETS, MarketId
 from tickertile.domain.sectors import SectorId, find_sector
-from tickertile.importers.columns import Column
+from tickertile.importers.columns import Column, normalize_header
 from tickertile.importers.instruments import strip_share_description
 from tickertile.importers.local_sectors import find_local_sector
 from tickertile.importers.members import is_fund_industry
@@ -46,8 +46,8 @@ def _build_listing(
         sector=sector,
         industry=None if is_fund_industry(industry) else industry,
         exchange=venue.name if venue else None,
-        # CIKs come with and without leading zeros, and as floats from spreadsheets.
-        issuer_id=issuer_id and issuer_id.removesuffix(".0").lstrip("0"),
+        # CIKs come with and without leading zeros, and formatted as numbers by spreadsheets.
+        issuer_id=issuer_id and normalize_header(issuer_id.removesuffix(".0")).lstrip("0"),
     )
 
 

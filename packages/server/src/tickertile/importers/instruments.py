@@ -2,10 +2,8 @@
 
 import re
 
-from tickertile.importers.columns import normalize_header
-
-_EQUITY_ASSET_CLASSES = frozenset(
-    {"equity", "equities", "stock", "commonstock", "aktien", "rentavariable", "actions"}
+_EQUITY_ASSET_CLASS = re.compile(
+    r"(?i)\b(?:equit(?:y|ies)|stocks?|shares?|reit|adr|receipts?|aktien?|actions|renta variable)$"
 )
 _SHARE_DESCRIPTION = re.compile(
     r"(?i)[ ,-]*(?:\b(?:un)?spon\w+ |\bregistered |\bnew )?\b(?:"
@@ -39,7 +37,7 @@ _REPEATED_NAME = re.compile(r"(?i)^(.{8,100}) \1$")
 
 
 def is_equity_asset_class(asset_class: str) -> bool:
-    return normalize_header(asset_class) in _EQUITY_ASSET_CLASSES
+    return bool(_EQUITY_ASSET_CLASS.search(asset_class.rstrip(".")))
 
 
 def classify_non_common(symbol: str, name: str) -> str | None:

@@ -55,6 +55,8 @@ def parse_number(text: str, separator: DecimalSeparator) -> Number | None:
     if prefix and len(prefix) == 3 and prefix.isalpha() and parse_currency(prefix) is None:
         return None
     digits = match["digits"].translate(_DIGIT_TRANSLATIONS[separator])
+    if match["exponent"] and len(digits) < len(match["digits"]):
+        return None  # Exponent notation has no thousands separators.
     value = float(digits + (match["exponent"] or ""))
     value *= UNIT_MULTIPLIERS.get((match["unit"] or "").casefold(), 1)
     if match["sign"] in ("-", "(") or match["inner_sign"] or match["trailing_sign"]:

@@ -11,6 +11,7 @@ from tickertile.domain.symbols import InvalidSymbolError, normalize_symbol
 from tickertile.importers.as_of import convert_to_time
 from tickertile.importers.closes import CloseReader, DatedCloses
 from tickertile.importers.columns import Column
+from tickertile.importers.dates import localize_time
 from tickertile.importers.errors import ImportFileError
 from tickertile.importers.options import CloseBasis, ImportOptions
 from tickertile.importers.report import ImportReport
@@ -29,6 +30,7 @@ def parse_prices(
     table: Table, options: ImportOptions, now: datetime, report: ImportReport
 ) -> Batch:
     rows_by_symbol = _group_rows(table, options, report)
+    _localize_dates(table, rows_by_symbol)
     reader = CloseReader(table, options, now, report)
     splits_by_row = read_splits(table, reader.dates)
     all_series: list[CloseSeries] = []
@@ -115,6 +117,15 @@ def _resolve_symbol(text: str, suffix: str | None) -> str:
             "or use --exchange."
         )
     return normalize_symbol(text, suffix=suffix)
+
+
+def _localize_dates(table: Table, rows_by_symbol: dict[str, Sequence[int]]) -> None:
+    cells = table.cells[Column.DATE]
+    for symbol, row_indexes in rows_by_symbol.items():
+        time_zone = get_exchange(symbol).time_zone
+        for row_index in row_indexes:
+            if ":" in cells[row_index]:
+                cells[row_index] = localize_time(cells[row_index], time_zone)
 
 
 def _warn_of_jumps(

@@ -15,6 +15,7 @@ import charset_normalizer
 import openpyxl
 
 from tickertile.importers.errors import MAX_FILE_BYTES, FileTooLargeError, ImportFileError
+from tickertile.importers.report import ImportReport
 
 PREVIEW_ROW_COUNT = 50
 _MAX_SHEET_ROW_COUNT = 1_048_576
@@ -31,24 +32,30 @@ HeaderScorer = Callable[[Sequence[str]], int]
 """Rates how much a row looks like the header; the highest score wins."""
 
 
-def read_rows(path: Path, score_header: HeaderScorer, encoding: str | None) -> Iterator[Row]:
-    """Yield every row of the file, or of the workbook's sheet that has the best header."""
+def read_rows(
+    path: Path, score_header: HeaderScorer, encoding: str | None, report: ImportReport
+) -> Iterator[Row]:
+    """Yield the non-blank rows of the file, or of the workbook's sheet with the best header."""
     if path.stat().st_size > MAX_FILE_BYTES:
         raise FileTooLargeError("The file")
     content = path.read_bytes()
     if content.startswith(_ZIP_SIGNATURE):
         return _read_workbook_rows(content, score_header)
-    return _read_csv_rows(_decode_text(content, encoding), score_header)
+    return _read_csv_rows(_decode_text(content, encoding, report), score_header)
 
 
-def _decode_text(content: bytes, encoding: str | None) -> str:
+def _decode_text(content: bytes, encoding: str | None, report: ImportReport) -> str:
     candidates = [encoding] if encoding else _ENCODINGS
-    match = charset_normalizer.from_bytes(content, cp_isolation=candidates, threshold=1).best()
-    if match is None:
+    matches = charset_normalizer.from_bytes(content, cp_isolation=candidates, threshold=1)
+    if not matches:
         raise ImportFileError(
             f"The file is neither an xlsx workbook nor text in {', '.join(candidates)}. "
             "Save it as CSV or xlsx, or name its encoding with --encoding."
         )
+    # Bytes are almost never valid UTF-8 by accident, but a few accents can outscore it as Korean.
+    match = max(matches, key=lambda match: match.encoding == "utf_8")
+    if not encoding and not match.encoding.startswith("utf"):
+        report.notes.append(f"Read as {match.encoding}. If names look wrong, set --encoding.")
     return str(match)
 
 
@@ -71,7 +78,8 @@ def _read_csv_rows(text: str, score_header: HeaderScorer) -> Iterator[Row]:
     line_number = 1
     try:
         for cells in reader:
-            yield line_number, cells
+            if "".join(cells).strip():
+                yield line_number, cells
             line_number = reader.line_num + 1
     except csv.Error as error:
         raise ImportFileError(f"Line {line_number} has unbalanced quotes: {error}.") from error
@@ -115,7 +123,7 @@ def _read_sheet(sheet: Any, row_count: int, column_count: int) -> list[Row]:
         for line_number, cells in enumerate(
             sheet.iter_rows(max_row=row_count, max_col=column_count), start=1
         )
-        if any(cell.value is not None for cell in cells)
+        if any(cell.value is not None and str(cell.value).strip() for cell in cells)
     ]
 
 

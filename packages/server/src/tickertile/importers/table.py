@@ -68,7 +68,7 @@ class Table:
 
 def read_table(path: Path, layout: Layout, options: ImportOptions, report: ImportReport) -> Table:
     score_header = partial(_score_header, layout=layout, options=options)
-    rows = read_rows(path, score_header, options.encoding)
+    rows = read_rows(path, score_header, options.encoding, report)
     preview = list(islice(rows, PREVIEW_ROW_COUNT))
     if not preview:
         raise ImportFileError("The file is empty.")
@@ -124,9 +124,9 @@ def _merge_header_rows(cells: list[str], rows: Iterator[Row]) -> tuple[list[str]
     while texts and not texts[-1]:
         texts.pop()
     following_rows = list(islice(rows, 2))
-    match following_rows:
-        case [(_, ["Ticker", symbol, *_]), (_, ["Date", *others])] if not any(others):
-            symbol_rows = ((number, [symbol, *row]) for number, row in rows if any(row))
+    match [[clean_text(cell).casefold() for cell in row] for _, row in following_rows]:
+        case [["ticker", symbol, *_], ["date", *others]] if not any(others):
+            symbol_rows = ((number, [symbol.upper(), *row]) for number, row in rows)
             return ["Ticker", "Date", *texts[1:]], symbol_rows
     return texts, chain(following_rows, rows)
 
@@ -171,8 +171,6 @@ def _append_rows(
 ) -> None:
     targets = [(table.cells[column], index) for column, index in column_indexes.items()]
     for line_number, cells in rows:
-        if not "".join(cells).strip():
-            continue
         # With a missing or an extra separator, values would land in the wrong columns.
         if len(cells) < column_count or "".join(cells[column_count:]).strip():
             report.skip_row(line_number, cells[0], f"not {column_count} fields like the header")
