@@ -20,7 +20,10 @@ def create_seeds(names: Iterable[str]) -> Seeds:
 
 
 def draw_values(seeds: Seeds, steps: Floats, stream: int) -> Floats:
-    """Return a value of mean 0 and variance 1 for each seed (rows) and whole step (columns)."""
+    """Return a value of mean 0 and variance 1 for each seed (rows) and whole step (columns).
+
+    Each `stream`, from 0 to 31, is independent of the others. `compute_paths` uses 1 to 20.
+    """
     bits = (seeds[:, None] << np.uint64(32)) + steps.astype(np.uint64) * np.uint64(32)
     bits += np.uint64(stream)
     # The SplitMix64 finalizer.

@@ -19,6 +19,7 @@ _SECTOR_VOLATILITY = 0.11
 _INDUSTRY_VOLATILITY = 0.09
 # Past growth, extrapolated, would let one company outgrow its market within a few years.
 _FUTURE_STOCK_GROWTH = 0.06
+_BENCHMARK_VOLATILITY = 0.2
 _VOLUME_STREAM = 0
 
 
@@ -91,11 +92,14 @@ def _compute_fund_returns(
     categories = [fund.industry for fund in funds]
     volatilities = [FUND_CATEGORIES[category].volatility_pct / 100 for category in categories]
     years = (times - _CATALOG_TIME) / TRADING_DAYS_PER_YEAR
+    betas = _to_column([fund.beta for fund in funds])
+    # A leveraged or inverse fund rebalances daily, which costs it this much a year.
+    volatility_drag = (betas**2 - betas) * _BENCHMARK_VOLATILITY**2 / 2
     log_returns: Floats = (
-        _to_column([fund.beta for fund in funds]) * np.log(benchmark_growth)
+        betas * np.log(benchmark_growth)
         + _to_column(volatilities) * _compute_factors(categories, times)
         + _compute_own_moves(funds, times)
-        + _get_log_growth(funds) * years
+        + (_get_log_growth(funds) - volatility_drag) * years
     )
     return log_returns
 

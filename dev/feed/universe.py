@@ -60,7 +60,7 @@ def _build_stock(row: StockRow, is_invented: bool) -> Security:
         beta=beta,
         annual_volatility=0.34 * 0.78**size * (0.5 + 0.5 * beta),
         annual_growth=profile.annual_growth_pct / 100,
-        daily_turnover=0.009 * 0.8**size * random.lognormvariate(0, 0.4),
+        daily_turnover=0.009 * beta * 0.8**size * random.lognormvariate(0, 0.4),
         listed_on=profile.listed_on,
     )
 
@@ -72,14 +72,14 @@ def _draw_profile(
     loss_probability = (1.2 - size) * (0.55 if industry.name == "Biotechnology" else 0.19)
     has_loss = random.random() < loss_probability
     pays_dividend = not has_loss and random.random() < 0.55 + 0.35 * size
-    pe = industry.pe * random.lognormvariate(0, 0.28)
+    pe = industry.pe * random.lognormvariate(0, 0.22)
     dividend_yield_pct = industry.dividend_yield_pct * random.lognormvariate(0, 0.3)
     is_recent = is_invented and random.random() < _RECENT_LISTING_PROBABILITY
     return ProfileRow(
         symbol=row.symbol,
         pe=-pe if has_loss else pe,
         dividend_yield_pct=dividend_yield_pct if pays_dividend else 0,
-        annual_growth_pct=random.gauss(6.5 + 2 * size - 6 * has_loss, 4),
+        annual_growth_pct=random.gauss(6 + 1.5 * size - 6 * has_loss, 4),
         listed_on=CATALOG_DATE - _draw_age(random) if is_recent else None,
     )
 
@@ -99,8 +99,8 @@ def _draw_fundamentals(
     return Fundamentals(
         eps_ttm=eps,
         eps_ntm=eps + abs(eps) * random.uniform(0.02, 0.3),
-        sales_per_share=typical_eps / net_margin,
-        book_value_per_share=typical_eps / return_on_equity,
+        sales_per_share=price / profile.ps if profile.ps else typical_eps / net_margin,
+        book_value_per_share=price / profile.pb if profile.pb else typical_eps / return_on_equity,
         dividend_per_share=price * profile.dividend_yield_pct / 100,
     )
 

@@ -31,7 +31,7 @@ export function createApiCommand(host: string, port: number, options: BackendOpt
 }
 
 export function createWorkerCommand(options: BackendOptions): Command {
-  return createCommand('worker', `${TICKERTILE_PATH} worker`, getBackendEnvironment(options));
+  return createCommand('worker', `${PYTHON_PATH} -m worker`, getBackendEnvironment(options));
 }
 
 /** The app calls `apiPort` on the host that served its bundle, so a phone needs no address. */

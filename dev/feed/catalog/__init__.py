@@ -41,6 +41,8 @@ class StockRow(BaseModel):
 class ProfileRow(BaseModel):
     symbol: str
     pe: float
+    ps: float | None = None
+    pb: float | None = None
     dividend_yield_pct: float
     annual_growth_pct: float
     listed_on: date | None = None
