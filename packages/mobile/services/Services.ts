@@ -1,4 +1,5 @@
 import type { ApiConnection } from '@/lib/api/client';
+import type { SyncStore } from '@/lib/sync/SyncStore';
 
 import type { AppIcons } from './AppIcons';
 import type { Billing } from './Billing';
@@ -14,4 +15,6 @@ export interface Services extends ApiConnection {
   push: Push;
   secureStorage: SecureStorage;
   sharing: Sharing;
+  /** Null on a platform that keeps watchlists on the device. */
+  syncStore: SyncStore | null;
 }

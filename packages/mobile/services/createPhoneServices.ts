@@ -1,4 +1,7 @@
+import { Platform } from 'react-native';
+
 import { createPhoneBilling } from './billing/createPhoneBilling';
+import { createICloudSyncStore } from './createICloudSyncStore';
 import { phoneAppIcons } from './phoneAppIcons';
 import { createPhonePush } from './phonePush';
 import { phoneSecureStorage } from './phoneSecureStorage';
@@ -15,5 +18,6 @@ export function createPhoneServices(apiUrl: string): Services {
     push: createPhonePush(),
     secureStorage: phoneSecureStorage,
     sharing: phoneSharing,
+    syncStore: Platform.OS === 'ios' ? createICloudSyncStore() : null,
   };
 }

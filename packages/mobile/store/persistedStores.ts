@@ -2,8 +2,19 @@ import { useAlerts } from './alerts';
 import { useEntitlement } from './entitlement';
 import { useRecentSearches } from './recentSearches';
 import { useSettings } from './settings';
+import { useSyncSettings } from './sync';
+import { useWatchlists } from './watchlists';
+import { useWatchlistView } from './watchlistView';
 
-export const PERSISTED_STORES = [useSettings, useEntitlement, useRecentSearches, useAlerts];
+export const PERSISTED_STORES = [
+  useSettings,
+  useEntitlement,
+  useRecentSearches,
+  useAlerts,
+  useWatchlists,
+  useWatchlistView,
+  useSyncSettings,
+];
 
 let firstLoad: Promise<unknown> | undefined;
 

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LocaleProvider } from './LocaleProvider';
 import { QueryProvider } from './QueryProvider';
@@ -10,14 +11,16 @@ import { ToastHost } from './ToastHost';
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
   return (
     <GestureHandlerRootView>
-      <LocaleProvider>
-        <QueryProvider>
-          <ThemeProvider>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-            <ToastHost />
-          </ThemeProvider>
-        </QueryProvider>
-      </LocaleProvider>
+      <SafeAreaProvider>
+        <LocaleProvider>
+          <QueryProvider>
+            <ThemeProvider>
+              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <ToastHost />
+            </ThemeProvider>
+          </QueryProvider>
+        </LocaleProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

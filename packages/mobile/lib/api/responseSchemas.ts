@@ -8,6 +8,19 @@ const optionalNumber = z.number().nullable();
 const instant = z.iso.datetime({ offset: true });
 const timeFrame = z.enum(TIME_FRAMES);
 
+const knownTimeZones = new Set<string>();
+
+/** Formatting a time in a zone that the device does not know throws. */
+function isTimeZone(timeZone: string): boolean {
+  try {
+    if (!knownTimeZones.has(timeZone)) new Intl.DateTimeFormat('en', { timeZone });
+    knownTimeZones.add(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const marketStateShape = {
   status: z.enum(['open', 'break', 'closed']),
   nextStatusChangeAt: instant,
@@ -87,9 +100,9 @@ export const priceSeriesListSchema = z.array(
       symbol: z.string(),
       frame: timeFrame,
       baseline: optionalNumber,
-      timeZone: z.string(),
+      timeZone: z.string().refine(isTimeZone, 'Unknown time zone'),
       isIntraday: z.boolean(),
-      times: z.array(z.number()),
+      times: z.array(z.number().min(-1e10).max(1e10)),
       prices: z.array(z.number()),
     })
     .refine(

@@ -1,28 +1,20 @@
-import type { Snapshot } from "@/lib/api/types";
+import type { Snapshot } from '@/lib/api/types';
 
-export type NamedSecurity = Pick<
-  Snapshot,
-  "symbol" | "shortName" | "localName" | "localLanguage"
->;
+export type NamedSecurity = Pick<Snapshot, 'symbol' | 'shortName' | 'localName' | 'localLanguage'>;
 
 function getPrimarySubtag(languageTag: string): string {
   return languageTag.slice(0, 2);
 }
 
 /** Returns the local name for a reader of its language, in either Chinese script, else the English one. */
-export function getDisplayName(
-  security: NamedSecurity,
-  language: string,
-): string {
+export function getDisplayName(security: NamedSecurity, language: string): string {
   const { localName, localLanguage, shortName } = security;
   if (localName === null || localLanguage === null) return shortName;
-  return getPrimarySubtag(localLanguage) === getPrimarySubtag(language)
-    ? localName
-    : shortName;
+  return getPrimarySubtag(localLanguage) === getPrimarySubtag(language) ? localName : shortName;
 }
 
 export function hasNumericCode(symbol: string): boolean {
-  return /^\d.*\.(HK|SS|SZ|T|KS|KQ|TW|TWO)$/.test(symbol);
+  return /^\d.*\.(HK|SS|SZ|T|KS|KQ|TW|TWO|SR)$/.test(symbol);
 }
 
 /** Returns the two lines of a row or header. A numeric code follows the name; any other symbol leads. */

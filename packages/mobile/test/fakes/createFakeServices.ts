@@ -6,6 +6,7 @@ import { createFakeBilling } from './createFakeBilling';
 import { createFakePush } from './createFakePush';
 import { createFakeSecureStorage } from './createFakeSecureStorage';
 import { createFakeSharing } from './createFakeSharing';
+import { createFakeSyncStore } from './createFakeSyncStore';
 
 /** A test creates the fakes that it controls and passes them in `overrides`. */
 export function createFakeServices({
@@ -21,6 +22,7 @@ export function createFakeServices({
     push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
     sharing: createFakeSharing(),
+    syncStore: createFakeSyncStore(),
     ...overrides,
   };
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AlertButton } from '@/components/features/alerts/AlertButton';
+import { StarButton } from '@/components/features/watchlists/StarButton';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { DataStatus } from '@/components/shared/DataStatus';
@@ -77,6 +78,7 @@ export function CompanyPane({ symbol, onClose }: CompanyPaneProps): ReactElement
         onClose={onClose}
       >
         {security && <AlertButton security={security} />}
+        {security && <StarButton security={security} />}
       </ScreenHeader>
       <ScreenScrollView onRefresh={isUnknown ? undefined : refresh}>
         {renderContent()}

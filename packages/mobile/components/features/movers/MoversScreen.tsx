@@ -1,6 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +14,7 @@ import { TimeFramePicker } from '@/components/shared/TimeFramePicker';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useLinkParameter } from '@/hooks/useLinkParameter';
 import { useMarkets } from '@/hooks/useMarkets';
 import { useTimeFrame } from '@/hooks/useTimeFrame';
 import { MARKET_IDS } from '@/lib/market/constants';
@@ -24,17 +24,6 @@ import { MoverList } from './MoverList';
 import { useMovers } from './useMovers';
 
 const RANKINGS = ['gainers', 'losers', 'mostActive'] as const;
-
-/** Applies the `market` parameter of a deep link once. */
-function useMarketParameter(): void {
-  const { market } = useLocalSearchParams<{ market?: string }>();
-  useEffect(() => {
-    const marketId = MARKET_IDS.find((id) => id === market);
-    if (!marketId) return;
-    updateSettings({ marketId });
-    router.setParams({ market: undefined });
-  }, [market]);
-}
 
 export function MoversScreen(): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +35,9 @@ export function MoversScreen(): ReactElement {
   const query = useMovers(marketId, timeFrame, states);
   const movers = query.data?.[ranking];
   const marketName = t(`market.names.${marketId}`);
-  useMarketParameter();
+  useLinkParameter('market', (value) =>
+    updateSettings({ marketId: MARKET_IDS.find((id) => id === value) ?? marketId }),
+  );
 
   function renderPlaceholder(): ReactElement {
     if (!movers)

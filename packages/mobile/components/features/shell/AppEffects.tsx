@@ -1,11 +1,13 @@
 import { useAlertSync } from '@/components/features/alerts/useAlertSync';
 import { useEntitlementSync } from '@/components/features/paywall/useEntitlementSync';
+import { useWatchlistSync } from '@/components/features/watchlists/useWatchlistSync';
 import { useLiveEvents } from '@/hooks/useLiveEvents';
 
 /** Runs the work that belongs to no screen. It is a leaf, so its state changes render nothing else. */
 export function AppEffects(): null {
   useEntitlementSync();
   useAlertSync();
+  useWatchlistSync();
   useLiveEvents();
   return null;
 }

@@ -1,0 +1,1 @@
+export { AddStocksScreen as default } from '@/components/features/watchlists/AddStocksScreen';

@@ -1,0 +1,1 @@
+export { EditWatchlistsScreen as default } from '@/components/features/watchlists/EditWatchlistsScreen';
