@@ -40,7 +40,11 @@ export function MarketPreview({
       style={{ height }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      {scene && scene.data.securities.length > 0 ? <StaticHeatMap scene={scene} /> : fallback}
+      {scene && scene.data.securities.length > 0 ? (
+        <StaticHeatMap scene={scene} testID={`market-preview-${themeId}`} />
+      ) : (
+        fallback
+      )}
     </View>
   );
 }

@@ -18,7 +18,7 @@ function getYearlySavings(yearly?: Product, monthly?: Product): number {
   return Math.floor((1 - yearly.price / (monthly.price * MONTHS_PER_YEAR)) * 100);
 }
 
-function describeRenewal(t: TFunction, { planId, displayPrice, trialDays }: Product): string {
+function describePrice(t: TFunction, { planId, displayPrice, trialDays }: Product): string {
   const terms = t(`paywall.renewal.${planId}`, { price: displayPrice });
   return trialDays === null ? terms : t('paywall.renewal.afterTrial', { days: trialDays, terms });
 }
@@ -68,7 +68,7 @@ export function PlanForm({
         isDisabled={isDisabled}
         onPress={() => onSubmit(selected.planId)}
       />
-      <Text className="text-center text-sm text-secondary">{describeRenewal(t, selected)}</Text>
+      <Text className="text-center text-sm text-secondary">{`${describePrice(t, selected)}\n${t('paywall.renewal.note')}`}</Text>
     </View>
   );
 }

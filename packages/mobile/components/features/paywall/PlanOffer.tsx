@@ -17,7 +17,7 @@ function PlansSkeleton(): ReactElement {
       <SkeletonBlock className="h-[60px] rounded-button" />
       <SkeletonBlock className="h-[60px] rounded-button" />
       <SkeletonBlock className="mt-1 h-[50px] rounded-button" />
-      <SkeletonBlock className="mt-1 h-[18px] w-3/4 self-center" />
+      <SkeletonBlock className="mt-1 h-9 w-3/4 self-center" />
     </Skeleton>
   );
 }

@@ -41,7 +41,7 @@ export function PictureOption({
           isSelected ? 'border-accent-text' : 'border-border',
         )}
       >
-        <View className={isLocked ? 'opacity-70' : 'opacity-100'}>{children}</View>
+        <View className={isLocked ? 'opacity-80' : 'opacity-100'}>{children}</View>
         <View className="flex-row items-center justify-center gap-1">
           <Text
             className={mergeClassNames(

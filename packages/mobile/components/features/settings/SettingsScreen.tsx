@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CloseNoteRow } from '@/components/features/alerts/CloseNoteRow';
+import { SyncRow } from '@/components/features/watchlists/SyncRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactElement {
             title={t('settings.widgets')}
             onPress={() => router.navigate('/widgets')}
           />
+          <SyncRow />
         </Card>
 
         <SectionTitle>{t('settings.sections.notifications')}</SectionTitle>

@@ -1,3 +1,4 @@
+import { max } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
 import { useGroupNames } from '@/components/shared/heat-map/useGroupNames';
@@ -29,11 +30,22 @@ function joinParts(parts: (string | false | null | undefined)[]): string {
 
 export function useShareCaption({ marketId, data, returns, zoomPath }: SharedMap): ShareCaption {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatter();
+  const { formatCalendarDate, formatInstant } = useFormatter();
   const getGroupNames = useGroupNames();
   const { colorMetric, sizeMode } = useSettings();
   const marketName = t(`market.names.${marketId}`);
   const level = zoomPath.at(-1);
+
+  function describeDate(): string {
+    if (returns.status !== 'closed')
+      return returns.updatedAt ? formatInstant(returns.updatedAt, 'dateTime') : '';
+    // `updatedAt` advances through a weekend. Every exchange closes on its trading day's UTC date.
+    const lastQuoteTime = max(data.securities, ({ asOf }) => asOf);
+    return joinParts([
+      t('market.status.closed'),
+      lastQuoteTime && formatCalendarDate(lastQuoteTime),
+    ]);
+  }
 
   return {
     title: level ? getGroupNames(level)[0] : marketName,
@@ -43,9 +55,6 @@ export function useShareCaption({ marketId, data, returns, zoomPath }: SharedMap
       colorMetric !== 'change' && t(`map.metrics.${colorMetric}.name`),
       sizeMode === 'equal' && t('map.sizeMode.equal.name'),
     ]),
-    dateLine: joinParts([
-      returns.status === 'closed' && t('market.status.closed'),
-      returns.updatedAt && formatInstant(returns.updatedAt, 'dateTime'),
-    ]),
+    dateLine: describeDate(),
   };
 }
