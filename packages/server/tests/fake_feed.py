@@ -41,12 +41,12 @@ class FakeFeedServer:
         }
 
     def create_client(self) -> Feed:
-        return Feed("http://feed.test", 30, transport=httpx.MockTransport(self._handle_request))
+        return Feed("http://feed.test", 30, transport=httpx.MockTransport(self.handle_request))
 
     def list_queries(self, path: str) -> list[dict[str, str]]:
         return [dict(request.url.params) for request in self.requests if request.url.path == path]
 
-    def _handle_request(self, request: httpx.Request) -> httpx.Response:
+    def handle_request(self, request: httpx.Request) -> httpx.Response:
         self.requests.append(request)
         reply = self.replies[request.url.path]
         if isinstance(reply, Exception):

@@ -9,7 +9,7 @@ from typing import Any, Protocol
 from uuid import uuid4
 
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url, text
+from sqlalchemy import Connection, make_url, text
 
 from tickertile.database import create_database
 from tickertile.domain.markets import MarketId
@@ -46,20 +46,6 @@ def make_market(*listings: Listing | str, market_id: MarketId = MarketId.SP500) 
     return {"listings": rows, "membership": membership}
 
 
-@contextmanager
-def create_scratch_database() -> Iterator[str]:
-    """Provide the URL of a new database on the server of `DATABASE_URL`, and drop it afterwards."""
-    name = f"tickertile_test_{uuid4().hex}"
-    engine = create_database(SERVER_URL.set(database="postgres").render_as_string(False)).engine
-    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        connection.execute(text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"))
-        try:
-            yield SERVER_URL.set(database=name).render_as_string(hide_password=False)
-        finally:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
-    engine.dispose()
-
-
 def make_closes(
     symbol: str, prices_by_date: dict[str, float], adjusted_through: date | None = None
 ) -> CloseSeries:
@@ -84,3 +70,24 @@ def get_field_by_symbol(client: TestClient, field: str, market_id: str = "sp500"
 def get_returns(client: TestClient, market_id: str = "sp500") -> dict[str, Any]:
     returns: dict[str, Any] = client.get(f"/markets/{market_id}/returns").json()
     return returns
+
+
+@contextmanager
+def connect_to_server() -> Iterator[Connection]:
+    """Provide an autocommit connection to the maintenance database of `DATABASE_URL`'s server."""
+    engine = create_database(SERVER_URL.set(database="postgres").render_as_string(False)).engine
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        yield connection
+    engine.dispose()
+
+
+@contextmanager
+def create_scratch_database() -> Iterator[str]:
+    """Provide the URL of a new database, and drop it afterwards."""
+    name = f"tickertile_test_{uuid4().hex}"
+    with connect_to_server() as connection:
+        connection.execute(text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"))
+        try:
+            yield SERVER_URL.set(database=name).render_as_string(hide_password=False)
+        finally:
+            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))

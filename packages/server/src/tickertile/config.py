@@ -1,13 +1,25 @@
 """Settings, read from environment variables of the same name in upper case."""
 
-from pydantic import Field, HttpUrl, SecretStr
+from contextlib import suppress
+from typing import Annotated
+
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+
+def _check_database_url(url: str) -> str:
+    with suppress(ArgumentError, ValueError):
+        if make_url(url).get_backend_name() in ("postgresql", "postgres"):
+            return url
+    raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE")
 
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+    database_url: Annotated[str, AfterValidator(_check_database_url)] = Field(repr=False)
     feed_url: HttpUrl | None = None
     feed_token: SecretStr | None = None
     feed_poll_seconds: float = Field(default=15, gt=0)

@@ -21,6 +21,8 @@ from tickertile.push.sender import PushSender
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 SHUTDOWN_TIMEOUT_SECONDS = 5
+# Longer than a proxy keeps an idle connection, so that it never reuses one that is being closed.
+KEEP_ALIVE_SECONDS = 130
 
 app = typer.Typer()
 
@@ -48,6 +50,7 @@ def serve_api(
         port=port,
         workers=workers,
         access_log=False,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
