@@ -50,6 +50,11 @@ export default function createAppConfig(): ExpoConfig {
       supportsTablet: true,
       // Three of the native dependencies ship no Package.swift.
       useCocoaPods: true,
+      entitlements: {
+        // The iCloud key-value store alone. The cloud storage plugin would also expose iCloud Drive.
+        'com.apple.developer.ubiquity-kvstore-identifier':
+          '$(TeamIdentifierPrefix)$(CFBundleIdentifier)',
+      },
       config: { usesNonExemptEncryption: false },
     },
     android: {

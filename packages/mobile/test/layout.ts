@@ -1,6 +1,14 @@
 import { fireEvent } from '@testing-library/react-native';
 import type { Component } from 'react';
-import { Dimensions, type LayoutChangeEvent, StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  Dimensions,
+  type LayoutChangeEvent,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+  type ViewProps,
+} from 'react-native';
 import type { TestInstance } from 'test-renderer';
 
 export interface Size {
@@ -41,7 +49,8 @@ function createLayoutEvent(size: Size): LayoutChangeEvent {
 
 /**
  * Jest has no layout engine. This makes every `View` call `onLayout` with its estimated size when
- * it mounts and when that size changes, which is what opens sheets and sizes canvases.
+ * it mounts and when that size changes, and every `ScrollView` report its content's size. That is
+ * what opens sheets and sizes canvases.
  */
 export function installAutomaticLayout(): void {
   const reportedSizes = new WeakMap<Component, Size>();
@@ -58,6 +67,12 @@ export function installAutomaticLayout(): void {
   Object.assign(View.prototype, {
     componentDidMount: reportLayout,
     componentDidUpdate: reportLayout,
+  });
+  Object.assign(ScrollView.prototype, {
+    componentDidMount(this: Component<ScrollViewProps>): void {
+      const { width, height } = estimateSize(this.props.contentContainerStyle);
+      this.props.onContentSizeChange?.(width, height);
+    },
   });
 }
 

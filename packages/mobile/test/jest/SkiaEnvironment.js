@@ -5,6 +5,8 @@ const NativeEnvironment = require('jest-expo/src/preset/nativeEnvironment');
 module.exports = class SkiaEnvironment extends NativeEnvironment {
   async setup() {
     await super.setup();
+    // CanvasKit recognizes colors with `instanceof`, so tests must share its constructor.
+    this.global.Float32Array = Float32Array;
     this.global.CanvasKit = await initCanvasKit();
   }
 };

@@ -8,16 +8,21 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-crypto', () => ({
+  randomUUID: jest.requireActual<typeof import('node:crypto')>('node:crypto').randomUUID,
+}));
 jest.mock('zustand/vanilla', () => ({
   createStore: jest.requireActual<typeof import('../stores')>('../stores').createTrackedStore,
 }));
 
-// Warnings that one library triggers in another, with nothing for the app to change.
+// Warnings from inside libraries, with nothing for the app to change.
 const LIBRARY_WARNINGS = [
   // NativeWind registers every core component.
   /^(ImageBackground|SafeAreaView) (is|has been) deprecated/,
   // The bottom sheet passes dependency arrays to Reanimated's hooks.
   /^\[Reanimated\] Dependencies should only be used on the web/,
+  // The bottom sheet asks for a native view's handle, which a test renderer does not have.
+  /^Couldn't find the scrollable node handle id/,
 ];
 
 // A test that expects a message replaces the method with `jest.spyOn(console, ...)`.

@@ -10,6 +10,11 @@ jest
   .requireActual<typeof import('react-native-reanimated')>('react-native-reanimated')
   .setUpTests();
 
+// Reanimated's replacement has no delay, which makes a second of animation 1,000 frames.
+const FRAME_DURATION_MS = 16;
+globalThis.requestAnimationFrame = (callback) =>
+  Number(setTimeout(() => callback(performance.now()), FRAME_DURATION_MS));
+
 const stylesheet = readFileSync(process.env.STYLESHEET_PATH ?? '', 'utf8');
 
 setupAllComponents();

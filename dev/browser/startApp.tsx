@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+
+import { AppRoot } from '@/AppRoot';
+import { refreshEntitlement } from '@/store/entitlement';
+import { loadStores } from '@/store/persistedStores';
+import { updateSettings } from '@/store/settings';
+
+import { createBillingMenuItems } from '../billing/menuItems';
+import { mountBrowserMenu } from '../billing/mountBrowserMenu';
+import { getApiUrl } from '../getApiUrl';
+import { createBrowserServices } from './createBrowserServices';
+import { emulateFontScale } from './emulateFontScale';
+import { loadFallbackFonts } from './loadFallbackFonts';
+
+export async function startApp(): Promise<void> {
+  const options = globalThis.harnessOptions ?? {};
+  const services = createBrowserServices(options.apiUrl ?? getApiUrl(location.hostname));
+  globalThis.devServices = services;
+  mountBrowserMenu(createBillingMenuItems(services.billing));
+
+  await Promise.all([loadFallbackFonts(), loadStores()]);
+  if (options.isSupporter) {
+    services.billing.grant();
+    await refreshEntitlement(services.billing);
+  }
+  if (options.settings) updateSettings(options.settings);
+  if (options.fontScale) emulateFontScale(options.fontScale);
+
+  registerRootComponent(() => <AppRoot services={services} />);
+}
