@@ -6,6 +6,7 @@ import type { MapData, NumberColumn } from '@/lib/market/mapData';
 import { formatMetricValue, getMetricValues } from '@/lib/market/metrics';
 import { getGroupChange } from '@/lib/market/statistics';
 import { type ColorScale, createColorScale, getColorIndex } from '@/lib/theme/colorScale';
+import type { FittedHeader } from '@/lib/treemap/fitHeader';
 import { fitValue, type FittedTitle } from '@/lib/treemap/fitLabel';
 import type { Group, Rect, Tile } from '@/lib/treemap/types';
 import { isMergedTile } from '@/lib/treemap/zoom';
@@ -28,9 +29,8 @@ export interface TileLabel {
   colorIndex: number;
 }
 
-export interface HeaderLabel {
+export interface HeaderLabel extends FittedHeader {
   group: Group;
-  name: string;
   change: { text: string; trend: Trend } | null;
 }
 
@@ -95,11 +95,11 @@ export function colorMap(
     return colorIndex;
   });
 
-  const headerLabels = geometry.headers.map(({ group, name, remainingWidth }) => {
+  const headerLabels = geometry.headers.map(({ group, name, fontSize, remainingWidth }) => {
     const change = getGroupChange(values.caps, values.changes, group.memberIndexes);
     const text = HEADER_SEPARATOR + formatter.formatChange(change);
     const isShown = change !== null && measureText(text, 'header') <= remainingWidth;
-    return { group, name, change: isShown ? { text, trend: getTrend(change) } : null };
+    return { group, name, fontSize, change: isShown ? { text, trend: getTrend(change) } : null };
   });
   return { colorIndexes, tileLabels, headerLabels };
 }

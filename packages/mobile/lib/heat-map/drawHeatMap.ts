@@ -7,7 +7,7 @@ import { LINE_HEIGHT } from '@/lib/treemap/fitLabel';
 import type { Rect } from '@/lib/treemap/types';
 
 import type { HeaderLabel, TileLabel } from './coloring';
-import { HEADER_FONT_SIZE, HEADER_PADDING } from './geometry';
+import { HEADER_PADDING } from './geometry';
 import type { MapScene } from './scene';
 import type { SkiaApi, TextPainter, TextRun } from './textPainter';
 
@@ -20,7 +20,7 @@ const OVERLAY_HEADER_ALPHA = 'e0';
 type FillRect = (rect: Rect, radius: number, color: string) => void;
 
 /** Returns a function that fills a rounded rectangle with `paint`, parsing each color only once. */
-export function createRectFiller(skia: SkiaApi, canvas: SkCanvas, paint: SkPaint): FillRect {
+function createRectFiller(skia: SkiaApi, canvas: SkCanvas, paint: SkPaint): FillRect {
   const parsedColors = new Map<string, Float32Array>();
   return (rect, radius, color) => {
     const parsedColor = parsedColors.get(color) ?? skia.Color(color);
@@ -30,7 +30,7 @@ export function createRectFiller(skia: SkiaApi, canvas: SkCanvas, paint: SkPaint
   };
 }
 
-export function drawTile(
+function drawTile(
   fillRect: FillRect,
   rect: Rect,
   { fill, outline }: TileColors,
@@ -76,13 +76,13 @@ export function drawTileLabel(
 function drawHeaderLabel(
   canvas: SkCanvas,
   painter: TextPainter,
-  { group, name, change }: HeaderLabel,
+  { group, name, fontSize, change }: HeaderLabel,
   { appColors }: MapPalette,
 ): void {
   const nameRun: TextRun = {
     text: name,
     style: 'header',
-    fontSize: HEADER_FONT_SIZE,
+    fontSize,
     color: appColors.secondary,
   };
   const runs = [nameRun];
@@ -110,6 +110,9 @@ export function drawHeatMap(
 ): void {
   const paint = skia.Paint();
   const fillRect = createRectFiller(skia, canvas, paint);
+  if (palette.gapColor) {
+    for (const { tile } of geometry.tiles) fillRect(tile, 0, palette.gapColor);
+  }
   geometry.tiles.forEach(({ drawnRect }, tileIndex) => {
     const colors = palette.getTileColors(coloring.colorIndexes[tileIndex] ?? NO_DATA_COLOR_INDEX);
     drawTile(fillRect, drawnRect, colors, palette.theme);

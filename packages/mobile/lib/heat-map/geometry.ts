@@ -1,6 +1,7 @@
 import type { Formatter } from '@/lib/format/formatter';
 import type { NamedSecurity } from '@/lib/market/securityNames';
-import { canHoldTitle, fitHeaderName, fitTitle, type FittedTitle } from '@/lib/treemap/fitLabel';
+import { canHoldTitle, fitTitle, type FittedTitle } from '@/lib/treemap/fitLabel';
+import { fitHeader, type FittedHeader } from '@/lib/treemap/fitHeader';
 import { insetTile } from '@/lib/treemap/insetTile';
 import type { Group, GroupLevel, Rect, Tile, TreemapLayout } from '@/lib/treemap/types';
 import { isMergedTile } from '@/lib/treemap/zoom';
@@ -8,7 +9,6 @@ import { isMergedTile } from '@/lib/treemap/zoom';
 import type { TextPainter } from './textPainter';
 import { createTitleReader } from './tileTitles';
 
-export const HEADER_FONT_SIZE = 10.5;
 export const HEADER_PADDING = 2.5;
 /** The space between a header's name and its change. */
 export const HEADER_SEPARATOR = '  ';
@@ -30,9 +30,8 @@ export interface TileGeometry {
   title: FittedTitle | null;
 }
 
-export interface HeaderGeometry {
+export interface HeaderGeometry extends FittedHeader {
   group: Group;
-  name: string;
   /** The width that is left for the change, at a font size of 1. */
   remainingWidth: number;
 }
@@ -53,19 +52,17 @@ function fitHeaders(
   groups: readonly Group[],
   { formatter, painter: { measureText }, getGroupNames }: MapText,
 ): HeaderGeometry[] {
-  const typicalChangeWidth = measureText(HEADER_SEPARATOR + formatter.formatChange(-1), 'header');
+  const typicalChange = HEADER_SEPARATOR + formatter.formatChange(-1);
   return groups.flatMap((group) => {
     if (group.headerHeight === 0) return [];
-    const maxWidth = (group.width - 2 * HEADER_PADDING) / HEADER_FONT_SIZE;
-    const name = fitHeaderName(
-      getGroupNames(group.level),
-      maxWidth,
-      typicalChangeWidth,
-      measureText,
-    );
-    return name === null
-      ? []
-      : { group, name, remainingWidth: maxWidth - measureText(name, 'header') };
+    const width = group.width - 2 * HEADER_PADDING;
+    const header = fitHeader(getGroupNames(group.level), typicalChange, width, measureText);
+    if (!header) return [];
+    return {
+      ...header,
+      group,
+      remainingWidth: width / header.fontSize - measureText(header.name, 'header'),
+    };
   });
 }
 

@@ -22,6 +22,7 @@ export interface MapPalette {
   /** The legend's colors, from the down end to the up end. */
   ramp: readonly string[];
   noData: string;
+  gapColor: string | undefined;
   /** Takes the result of `getColorIndex`. */
   getTileColors: (colorIndex: number) => TileColors;
 }
@@ -39,7 +40,7 @@ function formatHex(color: string): string {
 function createMapPalette({ themeId, mode, colorScheme }: MapPaletteOptions): MapPalette {
   const theme = MAP_THEMES[themeId];
   const appColors = createPalette({ mode, colorScheme, isColorSafe: themeId === 'color-safe' });
-  const { ramp: stops, noData } = theme[mode];
+  const { ramp: stops, noData, gapColor } = theme[mode];
   const ramp = quantize<string>(piecewise(interpolateLab, [...stops]), RAMP_COLOR_COUNT).map(
     formatHex,
   );
@@ -59,6 +60,7 @@ function createMapPalette({ themeId, mode, colorScheme }: MapPaletteOptions): Ma
     appColors,
     ramp,
     noData,
+    gapColor,
     getTileColors: (colorIndex) => colorTable[colorIndex] ?? noDataColors,
   };
 }

@@ -16,6 +16,8 @@ export interface MapThemeColors {
   /** Five stops from the down end to the up end, under green-up. */
   ramp: readonly [string, string, string, string, string];
   noData: string;
+  /** Fills the gaps of a ramp whose middle is too close to the app's background. */
+  gapColor?: string;
 }
 
 export interface MapTheme extends Record<ColorMode, MapThemeColors> {
@@ -61,7 +63,11 @@ export const MAP_THEMES: Record<MapThemeId, MapTheme> = {
     gap: 1,
     cornerRadius: 0,
     isOutlined: false,
-    dark: { ramp: ['#b91c1c', '#5c1010', '#0a0a0a', '#0b4019', '#15803d'], noData: '#525252' },
+    dark: {
+      ramp: ['#b91c1c', '#5c1010', '#0a0a0a', '#0b4019', '#15803d'],
+      noData: '#5e5e5e',
+      gapColor: '#343a36',
+    },
     light: { ramp: ['#b91c1c', '#e8958c', '#e4e4e0', '#8fca94', '#14702f'], noData: '#9c9c9c' },
   },
   newsprint: {

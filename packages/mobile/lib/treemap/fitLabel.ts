@@ -1,4 +1,5 @@
 import type { Size } from './types';
+import { listWrappings } from './wrapTitle';
 
 export type LabelStyle = 'title' | 'value' | 'header';
 
@@ -14,10 +15,8 @@ const TEXT_WIDTH_SHARE = 0.86;
 const TEXT_HEIGHT_SHARE = 0.86;
 /** Titles grow with the square root of the tile's area, so that larger companies read larger. */
 const FONT_SIZE_PER_SIDE = 0.3;
-/** A title takes two lines only when that makes it this much larger. */
+/** A title takes another line only when that makes it this much larger. */
 const MIN_WRAP_GAIN = 1.2;
-const ELLIPSIS = '…';
-const MIN_TRUNCATED_LENGTH = 3;
 
 export interface FittedTitle {
   lines: readonly string[];
@@ -25,23 +24,8 @@ export interface FittedTitle {
 }
 
 /** Rounds down to half points, which keeps the glyph cache small. */
-function roundFontSize(fontSize: number): number {
+export function roundFontSize(fontSize: number): number {
   return Math.floor(fontSize * 2) / 2;
-}
-
-/** Returns `title` in two lines of similar length, split at a space or between CJK characters. */
-function wrapTitle(title: string): string[] | null {
-  if (/^[\u3040-\ud7a3]{4,}$/.test(title)) {
-    const splitIndex = Math.ceil(title.length / 2);
-    return [title.slice(0, splitIndex), title.slice(splitIndex)];
-  }
-  const middleIndex = title.length / 2;
-  const [spaceIndex] = [title.lastIndexOf(' ', middleIndex), title.indexOf(' ', middleIndex)]
-    .filter((index) => index > 0)
-    .sort((first, second) => Math.abs(first - middleIndex) - Math.abs(second - middleIndex));
-  return spaceIndex === undefined
-    ? null
-    : [title.slice(0, spaceIndex), title.slice(spaceIndex + 1)];
 }
 
 function fitLines(
@@ -76,9 +60,8 @@ export function fitTitle(
   measureText: MeasureText,
 ): FittedTitle | null {
   let fitted = fitLines([title], bounds, measureText);
-  const wrappedLines = wrapTitle(title);
-  if (wrappedLines) {
-    const wrapped = fitLines(wrappedLines, bounds, measureText);
+  for (const lines of listWrappings(title)) {
+    const wrapped = fitLines(lines, bounds, measureText);
     const isLarger = wrapped.fontSize >= fitted.fontSize * MIN_WRAP_GAIN;
     if (isLarger || fitted.fontSize < MIN_FONT_SIZE) fitted = wrapped;
   }
@@ -100,29 +83,6 @@ export function fitValue(
     remainingHeight,
   );
   return fontSize >= MIN_FONT_SIZE ? roundFontSize(fontSize) : null;
-}
-
-/**
- * Returns the first of `names` that fits `maxWidth` beside `reservedWidth`, else the first that fits
- * alone, else the last one truncated, else null. Widths are at a font size of 1.
- */
-export function fitHeaderName(
-  names: readonly string[],
-  maxWidth: number,
-  reservedWidth: number,
-  measureText: MeasureText,
-): string | null {
-  const findName = (width: number) => names.find((name) => measureText(name, 'header') <= width);
-  const fittedName = findName(maxWidth - reservedWidth) ?? findName(maxWidth);
-  if (fittedName !== undefined) return fittedName;
-  const characters = [...(names.at(-1) ?? '')];
-  let remainingWidth = maxWidth - measureText(ELLIPSIS, 'header');
-  const length = characters.findIndex(
-    (character) => (remainingWidth -= measureText(character, 'header')) < 0,
-  );
-  return length >= MIN_TRUNCATED_LENGTH
-    ? characters.slice(0, length).join('').trimEnd() + ELLIPSIS
-    : null;
 }
 
 /** Returns a `MeasureText` that adds up character widths, and measures each character only once. */

@@ -13,7 +13,13 @@ export interface Member {
 export interface MemberGroup {
   level: GroupLevel;
   members: Member[];
+  cap: number;
   weight: number;
+}
+
+/** Orders by descending weight, and equal weights by descending cap. */
+export function compareSizes(first: Member | MemberGroup, second: Member | MemberGroup): number {
+  return second.weight - first.weight || second.cap - first.cap;
 }
 
 function createLevelFilter(level: ZoomLevel): (member: Member) => boolean {
@@ -29,7 +35,7 @@ function createLevelFilter(level: ZoomLevel): (member: Member) => boolean {
   }
 }
 
-/** Returns the securities under `zoomPath`, by descending market cap. */
+/** Returns the securities under `zoomPath`, in their given order. */
 export function selectMembers(
   securities: readonly TreemapSecurity[],
   zoomPath: ZoomPath,
@@ -41,10 +47,10 @@ export function selectMembers(
     return { index, security, cap, weight: sizeMode === 'equal' ? 1 : cap };
   });
   for (const level of zoomPath) members = members.filter(createLevelFilter(level));
-  return members.sort((first, second) => second.cap - first.cap);
+  return members;
 }
 
-/** Returns the groups of `kind` that have any weight, heaviest first. Members keep their order. */
+/** Returns the groups of `kind` that have any weight, heaviest first. */
 export function groupMembers(members: readonly Member[], kind: GroupLevel['kind']): MemberGroup[] {
   const groupsByKey = new Map<string | null, MemberGroup>();
   for (const member of members) {
@@ -55,14 +61,18 @@ export function groupMembers(members: readonly Member[], kind: GroupLevel['kind'
       group = {
         level: kind === 'sector' ? { kind, sector } : { kind, industry },
         members: [],
+        cap: 0,
         weight: 0,
       };
       groupsByKey.set(key, group);
     }
     group.members.push(member);
+    group.cap += member.cap;
     group.weight += member.weight;
   }
-  return [...groupsByKey.values()]
-    .filter(({ weight }) => weight > 0)
-    .sort((first, second) => second.weight - first.weight);
+  return [...groupsByKey.values()].filter(({ weight }) => weight > 0).sort(compareSizes);
+}
+
+export function listIndexes(members: readonly Member[]): number[] {
+  return members.map(({ index }) => index);
 }

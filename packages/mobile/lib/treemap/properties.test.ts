@@ -1,4 +1,4 @@
-import { group, sum } from 'd3-array';
+import { group, minIndex, sum } from 'd3-array';
 import fc from 'fast-check';
 
 import { SIZE_MODES } from '@/lib/market/constants';
@@ -133,8 +133,7 @@ test('hit testing finds the tile that is drawn, at both of its corners', () => {
 
 test('the smallest company has a tile of its own at the end of its zoom path', () => {
   checkProperty(({ securities, options }) => {
-    const smallestIndex =
-      layoutTreemap(securities, { ...options, zoomPath: [] }).memberIndexes.at(-1) ?? -1;
+    const smallestIndex = minIndex(securities, ({ marketCapUsd }) => marketCapUsd);
     const layout = layoutTreemap(securities, {
       ...options,
       zoomPath: findZoomPath(securities, smallestIndex, options),

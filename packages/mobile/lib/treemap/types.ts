@@ -38,7 +38,7 @@ export interface Group extends Rect {
 
 export interface TreemapLayout extends Size {
   zoomPath: ZoomPath;
-  /** Every security under `zoomPath`, largest first, including those that have no area. */
+  /** Every security under `zoomPath`, including those that have no area. */
   memberIndexes: readonly number[];
   tiles: readonly Tile[];
   /** The sectors of a market, the industries of a sector, and none below that. Largest first. */

@@ -40,7 +40,9 @@ export function CompaniesCard({
   const { tiles, memberIndexes, zoomPath } = scene.geometry.layout;
   const mergedTile = tiles.find(isMergedTile);
   const mergedIndexes = new Set(mergedTile?.memberIndexes);
-  const listedIndexes = memberIndexes.filter((index) => !mergedIndexes.has(index));
+  const listedIndexes = memberIndexes
+    .filter((index) => !mergedIndexes.has(index))
+    .sort((first, second) => (values.caps[second] ?? 0) - (values.caps[first] ?? 0));
 
   function renderCompany(securityIndex: number): ReactElement | undefined {
     const security = getCurrentSnapshot(data, securityIndex);

@@ -35,7 +35,7 @@ export function MapContent({
   const { selectTimeFrame } = useTimeFrame();
   const [previewedTimeFrame, setPreviewedTimeFrame] = useState<TimeFrame | null>(null);
   // The cards render after the map has started its animation.
-  const detailsScene = useDeferredValue(scene);
+  const deferredScene = useDeferredValue(scene);
 
   function renderMap(): ReactElement {
     if (!scene) return <MapSkeleton {...viewport} />;
@@ -73,7 +73,7 @@ export function MapContent({
           {scene ? <MapLegend scene={scene} /> : <View className="h-5" />}
           <TimeFrameStrip highlightedTimeFrame={previewedTimeFrame} />
         </View>
-        {scene && detailsScene && <MapDetails scene={detailsScene} {...handlers} />}
+        {scene && <MapDetails scene={deferredScene ?? scene} {...handlers} />}
       </View>
     </>
   );

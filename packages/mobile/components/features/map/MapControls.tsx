@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { TimeFramePicker } from '@/components/shared/TimeFramePicker';
+import { ChipPicker } from '@/components/ui/ChipPicker';
 import { COLOR_METRICS, SIZE_MODES } from '@/lib/market/constants';
 import { updateSettings, useSettings } from '@/store/settings';
-
-import { OptionPicker } from './OptionPicker';
 
 export const MapControls = memo(function MapControls(): ReactElement {
   const { t } = useTranslation();
@@ -22,23 +21,27 @@ export const MapControls = memo(function MapControls(): ReactElement {
       className="grow-0"
       contentContainerClassName="gap-1.5 px-3 py-1.5"
     >
-      <OptionPicker
+      <ChipPicker
         title={t('map.sizeMode.title')}
         icon={LayoutDashboard}
-        options={SIZE_MODES}
-        selectedOption={selectedSizeMode}
-        getName={(sizeMode) => t(`map.sizeMode.${sizeMode}.name`)}
-        getDescription={(sizeMode) => t(`map.sizeMode.${sizeMode}.description`)}
-        onSelect={(sizeMode) => updateSettings({ sizeMode })}
+        options={SIZE_MODES.map((value) => ({
+          value,
+          label: t(`map.sizeMode.${value}.name`),
+          description: t(`map.sizeMode.${value}.description`),
+        }))}
+        value={selectedSizeMode}
+        onChange={(sizeMode) => updateSettings({ sizeMode })}
       />
-      <OptionPicker
+      <ChipPicker
         title={t('map.metricTitle')}
         icon={Palette}
-        options={COLOR_METRICS}
-        selectedOption={selectedMetric}
-        getName={(metric) => t(`map.metrics.${metric}.name`)}
-        getDescription={(metric) => t(`map.metrics.${metric}.description`)}
-        onSelect={(colorMetric) => updateSettings({ colorMetric })}
+        options={COLOR_METRICS.map((value) => ({
+          value,
+          label: t(`map.metrics.${value}.name`),
+          description: t(`map.metrics.${value}.description`),
+        }))}
+        value={selectedMetric}
+        onChange={(colorMetric) => updateSettings({ colorMetric })}
       />
       <TimeFramePicker icon={Calendar} />
     </ScrollView>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import type { TestInstance } from 'test-renderer';
 
 import { TIME_FRAMES } from '@/lib/market/constants';
 import { createFakeApi, type FakeApi } from '@/test/fakes/createFakeApi';
@@ -32,9 +33,9 @@ function readEdgeColors(): { left: string; right: string } {
   return { left: pixels.getColor(8, 40), right: pixels.getColor(pixels.width - 8, 40) };
 }
 
-function getSelectedTimeFrame(): unknown {
-  const { props } = screen.getByRole('radio', { checked: true, includeHiddenElements: true });
-  return props['aria-label'] ?? props.accessibilityLabel;
+function getTimeFrameOption(name: string): TestInstance {
+  // The Map is hidden from screen readers while the Paywall covers it.
+  return screen.getByRole('radio', { name, includeHiddenElements: true });
 }
 
 describe('a free user', () => {
@@ -43,7 +44,7 @@ describe('a free user', () => {
 
     await swipeMap(SHORT_SWIPE_LEFT);
 
-    expect(getSelectedTimeFrame()).toBe('1 week');
+    expect(getTimeFrameOption('1 week')).toBeChecked();
   });
 
   test('who swipes from 1D to 1M gets the Paywall and stays on 1D', async () => {
@@ -53,7 +54,7 @@ describe('a free user', () => {
     await finishAnimations();
 
     expect(app.getPathname()).toBe('/paywall');
-    expect(getSelectedTimeFrame()).toBe('1 day');
+    expect(getTimeFrameOption('1 day')).toBeChecked();
   });
 });
 
@@ -73,17 +74,17 @@ describe('a Supporter', () => {
     }
 
     expect(colors).toEqual([GREEN, RED, GREEN, RED, GREEN, RED, GREEN, RED, GREEN]);
-    expect(getSelectedTimeFrame()).toBe('10 years');
+    expect(getTimeFrameOption('10 years')).toBeChecked();
   });
 
   test('commits a long drag only on release', async () => {
     await renderApp({ isSupporter: true });
 
     const drag = await dragMap(TWO_FRAMES_LEFT);
-    expect(getSelectedTimeFrame()).toBe('1 day');
+    expect(getTimeFrameOption('1 day')).toBeChecked();
     await drag.release();
 
-    expect(getSelectedTimeFrame()).toBe('1 month');
+    expect(getTimeFrameOption('1 month')).toBeChecked();
   });
 });
 
@@ -93,7 +94,7 @@ describe('a swipe', () => {
 
     await (await dragMap(SHORT_SWIPE_LEFT)).cancel();
 
-    expect(getSelectedTimeFrame()).toBe('1 day');
+    expect(getTimeFrameOption('1 day')).toBeChecked();
   });
 
   test('past the first time frame keeps it', async () => {
@@ -101,7 +102,7 @@ describe('a swipe', () => {
 
     await swipeMap(-SHORT_SWIPE_LEFT);
 
-    expect(getSelectedTimeFrame()).toBe('1 day');
+    expect(getTimeFrameOption('1 day')).toBeChecked();
   });
 
   test('sends no request and moves no tile', async () => {

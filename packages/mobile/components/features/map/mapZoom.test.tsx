@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createFakeApi } from '@/test/fakes/createFakeApi';
 import { createSnapshot } from '@/test/fakes/marketFixtures';
@@ -77,6 +78,14 @@ describe('zooming out', () => {
 
     expect(getZoomTitle()).toBe('Technology');
   });
+
+  if (Platform.OS === 'android') {
+    test('by the back button goes up one level', async () => {
+      await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(getZoomTitle()).toBe('Technology');
+    });
+  }
 
   test('by a pinch goes up one level', async () => {
     await pinchMap(0.5);

@@ -12,7 +12,7 @@ import type { Tile } from '@/lib/treemap/types';
 
 import { CalloutContent } from './CalloutContent';
 
-const CALLOUT_WIDTH = 216;
+const CALLOUT_WIDTH = 244;
 const MAX_WIDTH_SHARE = 0.96;
 
 interface CalloutProps {

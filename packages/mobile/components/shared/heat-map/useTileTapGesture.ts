@@ -23,7 +23,7 @@ export function useTileTapGesture(
     testID,
     maxDistance: MAX_TAP_DISTANCE,
     // A tap ends in navigation or a new layout, both of which run on the JavaScript thread.
-    runOnJS: true,
+    disableReanimated: true,
     onBegin: ({ x, y }) => {
       const target = findHeaderGroup(layout, x, y) ?? findRect(layout.tiles, x, y);
       if (target)
