@@ -71,7 +71,8 @@ export function installAutomaticLayout(): void {
   Object.assign(ScrollView.prototype, {
     componentDidMount(this: Component<ScrollViewProps>): void {
       const { width, height } = estimateSize(this.props.contentContainerStyle);
-      this.props.onContentSizeChange?.(width, height);
+      // A phone reports it after the commit, and the bottom sheet's handler is not set until then.
+      setTimeout(() => this.props.onContentSizeChange?.(width, height));
     },
   });
 }
