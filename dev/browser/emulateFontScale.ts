@@ -29,7 +29,7 @@ export function emulateFontScale(fontScale: number): void {
 
   const scaledElements = new WeakSet<HTMLElement>();
   new MutationObserver(() => {
-    const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
+    const elements = Array.from(document.querySelectorAll<HTMLElement>(TEXT_SELECTOR));
     // Children come first, so that one that inherits its size reads it before it is scaled.
     for (const element of elements.reverse()) {
       if (scaledElements.has(element)) continue;

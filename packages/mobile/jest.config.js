@@ -72,6 +72,7 @@ function createRenderProject(preset) {
 module.exports = {
   // A file's first test loads the routes, which takes minutes while the transform cache is cold.
   testTimeout: 300_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
   projects: [
     { ...createNativeProject(iosPreset), displayName: 'unit', testMatch: ['**/*.test.ts'] },
