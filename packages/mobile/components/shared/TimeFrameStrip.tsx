@@ -29,7 +29,10 @@ export function TimeFrameStrip({ highlightedTimeFrame }: TimeFrameStripProps): R
     <View
       role="radiogroup"
       aria-label={t('market.timeFrame')}
-      className="flex-row flex-wrap rounded-button border border-border bg-surface p-[3px]"
+      className={mergeClassNames(
+        'flex-row rounded-button border border-border bg-surface p-[3px]',
+        isLargeText && 'flex-wrap',
+      )}
     >
       {TIME_FRAMES.map((timeFrame) => {
         const isHighlighted = timeFrame === (highlightedTimeFrame ?? currentTimeFrame);
@@ -44,8 +47,8 @@ export function TimeFrameStrip({ highlightedTimeFrame }: TimeFrameStripProps): R
             hitSlop={{ top: 6, bottom: 6 }}
             onPress={() => selectTimeFrame(timeFrame)}
             className={mergeClassNames(
-              'min-h-8 items-center justify-center rounded-icon',
-              isLargeText ? 'min-h-11 w-1/3 flex-row gap-1' : 'flex-1',
+              'min-h-8 flex-row items-center justify-center rounded-icon',
+              isLargeText ? 'min-h-11 w-1/3 gap-1' : 'min-w-7 grow gap-px',
               isHighlighted && 'bg-accent',
             )}
           >

@@ -14,6 +14,7 @@ type ChipProps = Omit<TouchableProps, 'children'> & {
   icon?: LucideIcon;
   /** Adds the chevron of a chip that opens a picker. */
   isPicker?: boolean;
+  /** Given for a chip that is one of several choices. */
   isSelected?: boolean;
   isLocked?: boolean;
 };
@@ -30,7 +31,8 @@ export function Chip({
   return (
     <Touchable
       hitSlop={{ top: 6, bottom: 6 }}
-      accessibilityState={{ selected: isSelected }}
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
       className={mergeClassNames(
         'min-h-8 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1',
         isSelected ? 'border-accent bg-accent-tint' : 'border-border bg-surface',

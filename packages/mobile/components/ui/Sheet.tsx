@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import {
   type ComponentRef,
@@ -18,10 +13,9 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/useBackHandler';
-import { useTheme } from '@/hooks/useTheme';
-import { RADII } from '@/lib/theme/tokens';
 
 import { IconButton } from './IconButton';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 import { Text } from './Text';
 import { useModalFocus } from './useModalFocus';
 
@@ -36,18 +30,6 @@ interface SheetProps {
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-    />
-  );
-}
-
 function PresentedSheet({
   isOpen,
   onClose,
@@ -57,7 +39,6 @@ function PresentedSheet({
   onDismiss,
 }: SheetProps & { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -78,14 +59,16 @@ function PresentedSheet({
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top}
       maxDynamicContentSize={(height - insets.top) * 0.92}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      backdropComponent={SheetBackdrop}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADII.sheet }}
-      handleIndicatorStyle={{ backgroundColor: colors.borderStrong, width: 36 }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onChange={(index) => index === 0 && focusTitle()}
       onDismiss={onDismiss}
     >

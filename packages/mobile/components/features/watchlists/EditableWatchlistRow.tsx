@@ -31,6 +31,7 @@ export function EditableWatchlistRow({
   const { isReadOnly, runIfEditable, deleteWithUndo } = useWatchlistActions();
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false);
   const { id, name, symbols } = watchlist;
+  const stockCount = t('watchlists.stockCount', { count: symbols.length });
   const moveActions = [
     { name: 'moveUp', label: t('watchlists.moveUp') },
     { name: 'moveDown', label: t('watchlists.moveDown') },
@@ -47,6 +48,8 @@ export function EditableWatchlistRow({
       )}
       <View
         accessible
+        role="group"
+        aria-label={`${name}, ${stockCount}`}
         accessibilityActions={onMove && moveActions}
         onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
           onMove?.(nativeEvent.actionName === 'moveUp' ? -1 : 1)
@@ -54,9 +57,7 @@ export function EditableWatchlistRow({
         className={onMove ? 'flex-1 pl-1' : 'flex-1 pl-4'}
       >
         <Text className="font-semibold">{name}</Text>
-        <Text className="text-sm text-secondary">
-          {t('watchlists.stockCount', { count: symbols.length })}
-        </Text>
+        <Text className="text-sm text-secondary">{stockCount}</Text>
       </View>
       <IconButton
         icon={isReadOnly(watchlist) ? Lock : Pencil}

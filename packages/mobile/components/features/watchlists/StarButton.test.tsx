@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useWatchlists } from '@/store/watchlists';
 import { createTestCollection } from '@/test/fakes/watchlistFixtures';
-import { pressButton } from '@/test/press';
+import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';
 import { finishAnimations } from '@/test/timers';
 
@@ -17,7 +17,7 @@ async function toggleList(name: RegExp) {
 
 async function pressStar(options: { isSupporter?: boolean } = {}) {
   const app = await renderApp({ route: '/company/NVDA', ...options });
-  await pressButton(/a watchlist/);
+  await pressByRole('button', /a watchlist/);
   return app;
 }
 
@@ -37,9 +37,9 @@ it('removes the stock from an unchecked list', async () => {
 it('puts the stock into a new list', async () => {
   useWatchlists.setState(createTestCollection({}));
   await pressStar({ isSupporter: true });
-  await pressButton('New watchlist');
+  await pressByRole('button', 'New watchlist');
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Chips');
-  await pressButton('Create');
+  await pressByRole('button', 'Create');
   expect(useWatchlists.getState().watchlists[1]).toMatchObject({
     name: 'Chips',
     symbols: ['NVDA'],
@@ -56,7 +56,7 @@ it('opens the Paywall for the sixth symbol of a free user, and the list still ho
 it('adds the sixth symbol after a purchase', async () => {
   useWatchlists.setState(createTestCollection({ symbols: FIVE_SYMBOLS }));
   await pressStar();
-  await pressButton('Start free week');
+  await pressByRole('button', 'Start free trial');
   expect(listSymbols()).toEqual([[...FIVE_SYMBOLS, 'NVDA']]);
 });
 

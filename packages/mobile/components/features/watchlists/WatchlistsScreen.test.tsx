@@ -7,7 +7,7 @@ import { createFakeApi } from '@/test/fakes/createFakeApi';
 import { createFakeBilling } from '@/test/fakes/createFakeBilling';
 import { createSnapshot } from '@/test/fakes/marketFixtures';
 import { createTestCollection, createTestWatchlist } from '@/test/fakes/watchlistFixtures';
-import { pressButton } from '@/test/press';
+import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';
 import { finishAnimations } from '@/test/timers';
 
@@ -19,7 +19,7 @@ const findTiles = async () =>
 
 async function submitName(name: string, buttonName: string) {
   await fireEvent.changeText(screen.getByLabelText('Name'), name);
-  await pressButton(buttonName);
+  await pressByRole('button', buttonName);
 }
 
 function seedListView(...watchlists: Parameters<typeof createTestCollection>) {
@@ -29,26 +29,26 @@ function seedListView(...watchlists: Parameters<typeof createTestCollection>) {
 
 it('goes from the empty state to a map of three starred stocks, and back when the list is deleted', async () => {
   await renderApp({ route: '/watchlists' });
-  await pressButton('New watchlist');
+  await pressByRole('button', 'New watchlist');
   await submitName('Tech', 'Create');
   for (const symbol of ['AAPL', 'MSFT', 'NVDA']) {
     await act(() => router.push(`/company/${symbol}`));
-    await pressButton('Add to a watchlist');
+    await pressByRole('button', 'Add to a watchlist');
     await fireEvent.press(screen.getByRole('checkbox', { name: /^Tech/ }));
-    await pressButton('Close');
-    await pressButton('Back');
+    await pressByRole('button', 'Close');
+    await pressByRole('button', 'Back');
   }
   expect(await findTiles()).toHaveLength(3);
 
-  await pressButton('Edit watchlists');
-  await pressButton('Delete, Tech');
+  await pressByRole('button', 'Edit watchlists');
+  await pressByRole('button', 'Delete, Tech');
   expect(screen.getByText(EMPTY_STATE)).toBeOnTheScreen();
 });
 
 describe('editing', () => {
   it('refuses a blank name', async () => {
     await renderApp({ route: '/watchlists' });
-    await pressButton('New watchlist');
+    await pressByRole('button', 'New watchlist');
     await submitName('   ', 'Create');
     expect(screen.getByText('Enter a name of up to 40 characters.')).toBeOnTheScreen();
   });
@@ -56,7 +56,7 @@ describe('editing', () => {
   it('keeps a renamed list after a restart', async () => {
     seedListView({ name: 'Old' });
     const app = await renderApp({ route: '/edit-watchlists' });
-    await pressButton('Rename, Old');
+    await pressByRole('button', 'Rename, Old');
     await submitName('New', 'Save');
     await app.relaunch('/watchlists');
     expect(screen.getByText('New · 0')).toBeOnTheScreen();
@@ -65,15 +65,15 @@ describe('editing', () => {
   it('restores a deleted list on Undo', async () => {
     seedListView({ name: 'A' }, { name: 'B' });
     await renderApp({ route: '/edit-watchlists', isSupporter: true });
-    await pressButton('Delete, A');
-    await pressButton('Undo');
+    await pressByRole('button', 'Delete, A');
+    await pressByRole('button', 'Undo');
     expect(listNames()).toEqual(['A', 'B']);
   });
 
   it('reorders the lists with an accessibility action', async () => {
     seedListView({ name: 'A' }, { name: 'B' });
     await renderApp({ route: '/edit-watchlists', isSupporter: true });
-    await fireEvent(screen.getByText('A'), 'accessibilityAction', {
+    await fireEvent(screen.getByLabelText('A, 0 stocks'), 'accessibilityAction', {
       nativeEvent: { actionName: 'moveDown' },
     });
     expect(listNames()).toEqual(['B', 'A']);
@@ -82,18 +82,18 @@ describe('editing', () => {
   it('adds a stock by search', async () => {
     seedListView({});
     await renderApp({ route: '/watchlists' });
-    await pressButton('Add stocks');
+    await pressByRole('button', 'Add stocks');
     await fireEvent.changeText(screen.getByRole('searchbox'), 'toyota');
-    await pressButton('Add 7203.T');
-    await pressButton('Done');
+    await pressByRole('button', 'Add 7203.T');
+    await pressByRole('button', 'Done');
     expect(await screen.findByText('¥2,850')).toBeOnTheScreen();
   });
 
   it('puts a removed stock back at its index on Undo', async () => {
     seedListView({ symbols: ['AAPL', 'MSFT'] });
     await renderApp({ route: '/watchlists' });
-    await pressButton('Remove AAPL');
-    await pressButton('Undo');
+    await pressByRole('button', 'Remove AAPL');
+    await pressByRole('button', 'Undo');
     expect(useWatchlists.getState().watchlists[0]?.symbols).toEqual(['AAPL', 'MSFT']);
   });
 });
@@ -152,7 +152,7 @@ describe('views', () => {
     await screen.findByText('¥2,850');
     api.condition = 'offline';
     await app.relaunch('/watchlists');
-    await pressButton('Remove AAPL');
+    await pressByRole('button', 'Remove AAPL');
     expect(screen.getByText('¥2,850')).toBeOnTheScreen();
   });
 });
@@ -161,21 +161,21 @@ describe('limits', () => {
   it('opens the Paywall for the second list of a free user', async () => {
     seedListView({});
     const app = await renderApp({ route: '/watchlists' });
-    await pressButton('New watchlist');
+    await pressByRole('button', 'New watchlist');
     expect(app.getPathname()).toBe('/paywall');
   });
 
   it('tells a Supporter with 21 lists that the limit is reached', async () => {
     seedListView(...Array.from({ length: 21 }, () => ({})));
     await renderApp({ route: '/watchlists', isSupporter: true });
-    await pressButton('New watchlist');
+    await pressByRole('button', 'New watchlist');
     expect(screen.getByText('Limit reached. You can have 21 watchlists.')).toBeOnTheScreen();
   });
 
   it('lets a lapsed user remove from a first list of more than five', async () => {
     seedListView({ symbols: ['AAPL', 'MSFT', 'NVDA', 'INTC', 'JPM', 'V', 'LLY'] });
     await renderApp({ route: '/watchlists' });
-    await pressButton('Remove AAPL');
+    await pressByRole('button', 'Remove AAPL');
     expect(screen.getByText('List 0 · 6')).toBeOnTheScreen();
   });
 

@@ -6,7 +6,7 @@ import { flushStores } from '@/store/persistedStores';
 import { createWatchlist, useWatchlists } from '@/store/watchlists';
 import { createFakeSyncStore } from '@/test/fakes/createFakeSyncStore';
 import { createTestCollection, createTestWatchlist } from '@/test/fakes/watchlistFixtures';
-import { pressButton } from '@/test/press';
+import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';
 import { finishAnimations } from '@/test/timers';
 
@@ -35,7 +35,7 @@ it('receives a list past the free limit as read-only', async () => {
   const watchlists = [createTestWatchlist(1, { name: 'Asia', symbols: ['7203.T'] })];
   await syncStore.write(getRemoteChanges(syncStore.items, { watchlists, tombstones: {} }));
   await runAndSync(() => syncStore.replaceItems(syncStore.items));
-  await pressButton('Asia · 1');
+  await pressByRole('radio', 'Asia · 1');
   expect(screen.getByText(/so it is read-only/)).toBeOnTheScreen();
 });
 
@@ -64,7 +64,7 @@ it.each([
 ])('asks after a change of account, and follows the answer %s', async (answer, expectedNames) => {
   const { syncStore, listRemoteNames } = await openSyncedApp('/watchlists');
   await runAndSync(() => syncStore.replaceItems({}));
-  await pressButton(answer);
+  await pressByRole('button', answer);
   expect(listRemoteNames()).toEqual(expectedNames);
 });
 
