@@ -82,7 +82,7 @@ export default function createAppConfig(): ExpoConfig {
       [
         'expo-alternate-app-icons',
         ALTERNATE_ICON_IDS.map((iconId) => ({
-          name: iconId,
+          name: iconId.charAt(0).toUpperCase() + iconId.slice(1),
           ios: `./assets/icons/${iconId}/icon.png`,
           android: getAdaptiveIcon(iconId),
         })),
