@@ -4,9 +4,12 @@ from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import text
+from sqlalchemy.exc import ProgrammingError
 
 from tests.alert_helpers import ALERT_ID, Install, register_install
 from tests.helpers import FixedClock, Ingest, make_market
+from tickertile.database import Database
 from tickertile.services import alerts, devices
 
 
@@ -144,3 +147,13 @@ class TestWriteRate:
     def test_writes_resume_in_the_next_minute(self, install: Install, clock: FixedClock) -> None:
         clock.now += timedelta(minutes=1)
         assert install.put_alert().status_code == 200
+
+
+def test_a_database_error_does_not_reveal_the_install_id(
+    install: Install, database: Database
+) -> None:
+    with database.begin() as session:
+        session.execute(text("DROP TABLE alerts"))
+    with pytest.raises(ProgrammingError) as error:
+        install.put_alert()
+    assert install.install_id[:8] not in str(error.value)

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MAX_ALERT_COUNT } from '@/lib/alerts/alert';
 import { createPriceAlert } from '@/test/fakes/createFakeAlertServer';
 import { createFakePush } from '@/test/fakes/createFakePush';
-import { pressButton } from '@/test/pressButton';
+import { pressByRole } from '@/test/pressByRole';
 import { renderWithAlerts } from '@/test/renderWithAlerts';
 import { advanceTime } from '@/test/timers';
 
@@ -11,9 +11,9 @@ const route = '/company/AAPL';
 const PERMISSION_MESSAGE = 'Notifications are off, so this alert can’t reach you.';
 
 async function saveTarget(text: string): Promise<void> {
-  await pressButton(/^Price alert/);
+  await pressByRole('button', /^Price alert/);
   await fireEvent.changeText(screen.getByLabelText('Target price ($)'), text);
-  await pressButton('Save alert');
+  await pressByRole('button', 'Save alert');
 }
 
 it('explains a denied permission, then notifies once after it is allowed and the price crosses', async () => {
@@ -30,14 +30,14 @@ it('explains a denied permission, then notifies once after it is allowed and the
   await advanceTime(100);
   expect(push.presented).toHaveLength(1);
 
-  await pressButton('Manage alerts (1)');
-  expect(screen.getByText('Triggered')).toBeOnTheScreen();
+  await pressByRole('button', 'Manage alerts (1)');
+  expect(screen.getByText(/^Triggered · \$211.00/)).toBeOnTheScreen();
 });
 
 it('links the permission message to the system settings', async () => {
   const { push } = await renderWithAlerts({ route, push: createFakePush('denied') });
-  await pressButton('Price alert');
-  await pressButton('Open Settings');
+  await pressByRole('button', 'Price alert');
+  await pressByRole('button', 'Open Settings');
   expect(push.settingsOpenCount).toBe(1);
 });
 
@@ -60,18 +60,18 @@ it.each([
 
 it('saves a quick pick below the price', async () => {
   const { server } = await renderWithAlerts({ route });
-  await pressButton('Price alert');
+  await pressByRole('button', 'Price alert');
   await fireEvent.press(screen.getByRole('radio', { name: 'Falls below' }));
-  await pressButton('−5%');
-  await pressButton('Save alert');
+  await pressByRole('radio', '−5%');
+  await pressByRole('button', 'Save alert');
   expect(server.alerts).toMatchObject([{ symbol: 'AAPL', direction: 'below', target: 190 }]);
 });
 
 it('reads the target in the language of the app', async () => {
   const { server } = await renderWithAlerts({ route, settings: { language: 'de' } });
-  await pressButton('Kursalarm');
+  await pressByRole('button', 'Kursalarm');
   await fireEvent.changeText(screen.getByLabelText('Zielkurs ($)'), '1.234,5');
-  await pressButton('Alarm speichern');
+  await pressByRole('button', 'Alarm speichern');
   expect(server.alerts).toMatchObject([{ target: 1234.5 }]);
 });
 
@@ -92,13 +92,13 @@ it('refuses an alert beyond the limit', async () => {
     createPriceAlert({ id: `alert-${index}`, symbol: 'MSFT' }),
   );
   await renderWithAlerts({ route, alerts });
-  await pressButton('Price alert');
+  await pressByRole('button', 'Price alert');
   expect(screen.getByText(/limit of 100 alerts/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save alert' })).toBeDisabled();
 });
 
 it('opens the Paywall for a free user', async () => {
   const app = await renderWithAlerts({ route, isSupporter: false });
-  await pressButton('Price alert, needs Supporter');
+  await pressByRole('button', 'Price alert, needs Supporter');
   expect(app.getPathname()).toBe('/paywall');
 });

@@ -2,12 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DataStatus } from '@/components/shared/DataStatus';
 import { openCompany } from '@/components/shared/openCompany';
 import { SecurityRow, SymbolBadge } from '@/components/shared/SecurityRow';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useMarkets } from '@/hooks/useMarkets';
 import { useSnapshots } from '@/hooks/useSnapshots';
 import type { StoredAlert } from '@/lib/alerts/alert';
+import { findHomeMarkets } from '@/lib/market/freshness';
 
 import { AlertRow } from './AlertRow';
 import { AlertSheet } from './AlertSheet';
@@ -36,10 +39,17 @@ export function AlertList({ alerts }: { alerts: readonly StoredAlert[] }): React
   const [editing, setEditing] = useState<{ alert: StoredAlert; isOpen: boolean } | null>(null);
   const sortedAlerts = [...alerts].sort((left, right) => right.target - left.target);
   const symbols = [...new Set(alerts.map(({ symbol }) => symbol))].sort();
-  const { snapshots = [], unknownSymbols = [] } = useSnapshots(symbols, '1D').data ?? {};
+  const markets = useMarkets().data ?? [];
+  const query = useSnapshots(symbols, '1D');
+  const { snapshots = [], unknownSymbols = [] } = query.data ?? {};
 
   return (
     <>
+      {query.data && (
+        <View className="px-1">
+          <DataStatus query={query} states={findHomeMarkets(snapshots, markets)} />
+        </View>
+      )}
       {symbols.map((symbol) => {
         const snapshot = snapshots.find((candidate) => candidate.symbol === symbol);
         return (

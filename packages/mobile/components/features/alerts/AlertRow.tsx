@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
@@ -87,7 +87,7 @@ export function AlertRow({ alert, price, onEdit }: AlertRowProps): ReactElement 
         >
           <View className="w-10 items-center">
             <Icon
-              icon={alert.direction === 'above' ? ArrowUpToLine : ArrowDownToLine}
+              icon={alert.direction === 'above' ? ArrowUpRight : ArrowDownRight}
               color="secondary"
             />
           </View>

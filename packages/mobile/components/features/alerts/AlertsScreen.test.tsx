@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createPriceAlert } from '@/test/fakes/createFakeAlertServer';
 import { createFakeApi } from '@/test/fakes/createFakeApi';
-import { pressButton } from '@/test/pressButton';
+import { pressByRole } from '@/test/pressByRole';
 import { renderWithAlerts } from '@/test/renderWithAlerts';
 import { advanceTime } from '@/test/timers';
 
@@ -21,7 +21,7 @@ it('restores the alerts that the server holds', async () => {
 
 it('leads from the empty state to the search', async () => {
   const app = await renderWithAlerts({ route });
-  await pressButton('Find a stock');
+  await pressByRole('button', 'Find a stock');
   expect(app.getPathname()).toBe('/search');
 });
 
@@ -29,41 +29,41 @@ it('offers Retry when the alerts could never be loaded', async () => {
   const api = createFakeApi({ condition: 'offline' });
   await renderWithAlerts({ route, api, alerts: [createPriceAlert()] });
   api.condition = 'online';
-  await pressButton('Retry');
+  await pressByRole('button', 'Retry');
   expect(screen.getByText('Above $210.00')).toBeOnTheScreen();
 });
 
 it('edits the target', async () => {
   const { server } = await renderWithAlerts({ route, alerts: [createPriceAlert()] });
-  await pressButton(/^Above \$210/);
+  await pressByRole('button', /^Above \$210/);
   await fireEvent.changeText(screen.getByDisplayValue('210.00'), '220');
-  await pressButton('Save alert');
+  await pressByRole('button', 'Save alert');
   expect(server.alerts).toMatchObject([{ id: 'alert-1', target: 220 }]);
 });
 
 it('re-arms a triggered alert, which waits for a new crossing', async () => {
   await renderWithAlerts({ route, alerts: [createPriceAlert(TRIGGERED)] });
-  await pressButton(/^Re-arm/);
+  await pressByRole('button', /^Re-arm/);
   expect(screen.getByText('Active · Waiting for a new crossing')).toBeOnTheScreen();
 });
 
 it('deletes an alert on the server', async () => {
   const { server } = await renderWithAlerts({ route, alerts: [createPriceAlert()] });
-  await pressButton(/^Delete/);
+  await pressByRole('button', /^Delete/);
   expect(server.alerts).toEqual([]);
 });
 
 it('undoes a deletion that the server has already made', async () => {
   const { server } = await renderWithAlerts({ route, alerts: [createPriceAlert()] });
-  await pressButton(/^Delete/);
-  await pressButton('Undo');
+  await pressByRole('button', /^Delete/);
+  await pressByRole('button', 'Undo');
   expect(server.alerts).toMatchObject([{ id: 'alert-1', target: 210 }]);
 });
 
 it('marks a change that is not yet sent, and sends it within a minute of reconnecting', async () => {
   const { api, server } = await renderWithAlerts({ route, alerts: [createPriceAlert(TRIGGERED)] });
   api.condition = 'offline';
-  await pressButton(/^Re-arm/);
+  await pressByRole('button', /^Re-arm/);
   expect(screen.getByText('Waiting to be sent')).toBeOnTheScreen();
 
   api.condition = 'online';
@@ -81,6 +81,6 @@ it('lists the alerts of one company until all are asked for', async () => {
   const alerts = [createPriceAlert(), createPriceAlert({ id: '2', symbol: 'MSFT', target: 450 })];
   await renderWithAlerts({ route: '/alerts?symbol=AAPL', alerts });
   expect(screen.queryByText('Above $450.00')).toBeNull();
-  await pressButton('Show all alerts');
+  await pressByRole('button', 'Show all alerts');
   expect(screen.getByText('Above $450.00')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePush } from '@/test/fakes/createFakePush';
-import { pressButton } from '@/test/pressButton';
+import { pressByRole } from '@/test/pressByRole';
 import { renderWithAlerts } from '@/test/renderWithAlerts';
 import { advanceTime } from '@/test/timers';
 
@@ -15,7 +15,7 @@ async function setSwitch(isOn: boolean): Promise<void> {
 it('starts with the market on the map, and registers each further one', async () => {
   const { server } = await renderWithAlerts({ route, settings: { marketId: 'dow30' } });
   await setSwitch(true);
-  await pressButton(/^Markets/);
+  await pressByRole('button', /^Markets/);
   await fireEvent.press(screen.getByRole('checkbox', { name: 'Nikkei 225' }));
   await advanceTime(100);
   expect(server.registrations.at(-1)?.closeNoteMarketIds).toEqual(['dow30', 'nikkei225']);
@@ -39,6 +39,6 @@ it('explains a denied permission', async () => {
 
 it('opens the Paywall for a free user', async () => {
   const app = await renderWithAlerts({ route, isSupporter: false });
-  await pressButton('Close-of-day note, needs Supporter');
+  await pressByRole('button', 'Close-of-day note, needs Supporter');
   expect(app.getSearchParams()).toEqual({ feature: 'closeNote' });
 });

@@ -35,10 +35,11 @@ export function CloseNoteRow(): ReactElement {
   }
 
   function describeMarkets(): string {
-    const [firstId, ...otherIds] = marketIds;
+    const [firstId] = marketIds;
     if (!firstId) return t('alerts.closeNote.none');
-    const name = t(`market.names.${firstId}`);
-    return otherIds.length === 0 ? name : `${name} +${otherIds.length}`;
+    return marketIds.length === 1
+      ? t(`market.names.${firstId}`)
+      : t('alerts.closeNote.several', { marketCount: marketIds.length });
   }
 
   if (!canUseCloseNote) {

@@ -66,7 +66,11 @@ export function TargetField(props: TargetFieldProps): ReactElement {
       />
       {distance && isLargeText ? distance : null}
       {snapshot && (
-        <View className="flex-row flex-wrap gap-x-2 gap-y-3">
+        <View
+          role="radiogroup"
+          aria-label={t('alerts.setup.quickPicks')}
+          className="flex-row flex-wrap gap-x-2 gap-y-3"
+        >
           {listQuickPicks(direction, snapshot).map(({ changePct, target: pick }) => (
             <Chip
               key={changePct}

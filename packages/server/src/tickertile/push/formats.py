@@ -34,7 +34,8 @@ def format_moment(moment: datetime, time_zone_name: str, locale: Locale) -> str:
     local_moment = moment.astimezone(_find_time_zone(time_zone_name))
     day = dates.format_skeleton("MMMd", local_moment, locale=locale)
     time = dates.format_time(local_moment, "short", locale=locale)
-    return dates.get_datetime_format("medium", locale).replace("'", "").format(time, day)
+    template = str(dates.get_datetime_format("medium", locale))
+    return template.replace("'", "").format(time, day)
 
 
 def _find_time_zone(name: str) -> tzinfo:

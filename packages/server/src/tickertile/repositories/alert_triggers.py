@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+import orjson
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-# Symbol, previous price, price and the time of the price.
-PriceStep = tuple[str, float, float, datetime]
+from tickertile.domain.price_changes import PriceChange
 
 # A step crosses the targets between its two prices, the new one included. The update tests
 # `triggered_at` and `saved_at` again, since another transaction may have changed the alert.
@@ -18,9 +18,9 @@ _TRIGGER_ALERTS = text("""
         SELECT DISTINCT ON (alerts.install_id, alerts.id)
             alerts.install_id, alerts.id, alerts.saved_at, steps.price, steps.as_of,
             devices.push_token IS NOT NULL AS has_push_token
-        FROM unnest(
-            CAST(:symbols AS text[]), CAST(:previous_prices AS float8[]),
-            CAST(:prices AS float8[]), CAST(:times AS timestamptz[])
+        FROM ROWS FROM (
+            json_to_recordset(CAST(:steps AS json))
+            AS (symbol text, previous_price float8, price float8, as_of text)
         ) WITH ORDINALITY AS steps (symbol, previous_price, price, as_of, position)
         JOIN alerts ON alerts.symbol = steps.symbol
             AND alerts.triggered_at IS NULL
@@ -55,7 +55,7 @@ _TRIGGER_ALERTS = text("""
 
 def trigger_alerts(
     session: Session,
-    steps: Sequence[PriceStep],
+    steps: Sequence[PriceChange],
     now: datetime,
     expires_at: datetime,
     alert_key: tuple[UUID, UUID] | None = None,
@@ -64,13 +64,10 @@ def trigger_alerts(
 
     `alert_key`, an install id and an alert id, limits the check to that alert.
     """
-    symbols, previous_prices, prices, times = map(list, zip(*steps, strict=True))
     install_id, alert_id = alert_key or (None, None)
     parameters = {
-        "symbols": symbols,
-        "previous_prices": previous_prices,
-        "prices": prices,
-        "times": times,
+        # One JSON document is several times faster to encode than an array per column.
+        "steps": orjson.dumps([step._asdict() for step in steps]).decode(),
         "now": now,
         "expires_at": expires_at,
         "install_id": install_id,

@@ -10,7 +10,7 @@ from tickertile.models.quotes import QuoteRow
 from tickertile.models.securities import SecurityRow, SplitRow
 
 
-def list_alerts(session: Session, install_id: UUID) -> Sequence[Row[tuple[AlertRow, str | None]]]:
+def list_alerts(session: Session, install_id: UUID) -> Sequence[Row[AlertRow, str | None]]:
     """Return an install's alerts, newest first, each with the stored currency of its security."""
     statement = (
         select(AlertRow, SecurityRow.currency)

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from tickertile.models.devices import DeviceRow
 from tickertile.models.notifications import CloseNoteRow, NotificationRow
 
-OutboxEntry = Row[tuple[NotificationRow, DeviceRow]]
+OutboxEntry = Row[NotificationRow, DeviceRow]
 
 
 def list_notifications(

@@ -31,9 +31,7 @@ def check_alerts(
     `alert_key`, an install id and an alert id, limits the check to that alert.
     """
     steps = [
-        (change.symbol, float(change.previous_price), float(change.price), change.as_of)
-        for change in price_changes
-        if change.previous_price is not None and change.previous_price != change.price
+        change for change in price_changes if change.previous_price not in (None, change.price)
     ]
     if not steps:
         return
