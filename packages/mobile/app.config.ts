@@ -59,6 +59,7 @@ export default function createAppConfig(): ExpoConfig {
     },
     android: {
       package: APP_ID,
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
       adaptiveIcon: getAdaptiveIcon('default'),
       // An alternate icon disables MainActivity, and its activity-alias copies only these filters.
       intentFilters: [
