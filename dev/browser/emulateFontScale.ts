@@ -1,23 +1,23 @@
 import { Dimensions, type TextProps } from 'react-native';
 
 interface Fiber {
+  type: unknown;
   memoizedProps: TextProps | null;
   return: Fiber | null;
 }
 
 const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
 const SCALED_PROPERTIES = ['font-size', 'line-height'];
-/** react-native-web puts at most two context providers between `Text` and its element. */
-const MAX_FIBER_DEPTH = 3;
 
 /** Reads the scaling props from React's tree, because react-native-web drops them. */
 function getMaxScale(element: HTMLElement): number {
   const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
-  let fiber = (fiberEntry?.[1] ?? null) as Fiber | null;
-  for (let depth = 0; fiber && depth <= MAX_FIBER_DEPTH; depth += 1, fiber = fiber.return) {
-    if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-    if (fiber.memoizedProps?.maxFontSizeMultiplier)
-      return fiber.memoizedProps.maxFontSizeMultiplier;
+  let fiber = (fiberEntry?.[1] as Fiber | undefined)?.return;
+  // The search ends at the parent element, whose type is a tag name.
+  for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+    const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+    if (allowFontScaling === false) return 1;
+    if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
   }
   return Infinity;
 }

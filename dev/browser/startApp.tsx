@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
 
 import { AppRoot } from '@/AppRoot';
 import { refreshEntitlement } from '@/store/entitlement';
@@ -11,6 +12,9 @@ import { getApiUrl } from '../getApiUrl';
 import { createBrowserServices } from './createBrowserServices';
 import { emulateFontScale } from './emulateFontScale';
 import { loadFallbackFonts } from './loadFallbackFonts';
+
+// The bottom sheet's text field calls this, which react-native-web has only under its old name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
 export async function startApp(): Promise<void> {
   const options = globalThis.harnessOptions ?? {};

@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import { type ChildProcess, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { mkdirSync, openSync } from 'node:fs';
+import path from 'node:path';
 
 import type { Market } from '@/lib/api/types';
 
@@ -21,6 +23,7 @@ export interface Backend {
   stop: () => Promise<void>;
 }
 
+const LOG_DIRECTORY = path.join(__dirname, '../output/logs');
 const HOST = '127.0.0.1';
 const FEED_POLL_SECONDS = '2';
 const STARTUP_TIMEOUT_MS = 240_000;
@@ -31,13 +34,15 @@ function createScratchDatabaseUrl(): string {
   return url.toString();
 }
 
-function startProcess({ command, cwd, env }: Command): ChildProcess {
+function startProcess({ name, command, cwd, env }: Command): ChildProcess {
+  mkdirSync(LOG_DIRECTORY, { recursive: true });
+  const logFile = openSync(path.join(LOG_DIRECTORY, `${name}.log`), 'w');
   // `exec` replaces the shell, so that a signal reaches the command itself.
   return spawn(`exec ${command}`, {
     shell: true,
     cwd,
     env: { ...process.env, ...env, FEED_POLL_SECONDS },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', logFile, logFile],
   });
 }
 
@@ -78,7 +83,9 @@ export async function startBackend(marketIds: string[]): Promise<Backend> {
     );
     await expect(async () => {
       expect(await listLoadedMarketIds(apiUrl)).toEqual(expect.arrayContaining(marketIds));
-    }).toPass({ timeout: STARTUP_TIMEOUT_MS });
+    }, `The API serves the markets (logs: ${LOG_DIRECTORY})`).toPass({
+      timeout: STARTUP_TIMEOUT_MS,
+    });
   } catch (error) {
     await stop();
     throw error;

@@ -1,7 +1,15 @@
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { BottomSheetModal, BottomSheetModalProvider, BottomSheetView } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
-import { Canvas, Fill, Paragraph, Rect, Skia, useFonts } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  Fill,
+  LinearGradient,
+  Paragraph,
+  Rect,
+  Skia,
+  useFonts,
+} from '@shopify/react-native-skia';
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text, View } from 'react-native';
@@ -75,6 +83,19 @@ describe('test harness', () => {
 
     const pixels = readCanvasPixels('canvas');
     expect([pixels.getColor(25, 10), pixels.getColor(75, 10)]).toEqual([RED, WHITE]);
+  });
+
+  it('draws a gradient', async () => {
+    await render(
+      <Canvas testID="canvas" style={CANVAS_STYLE}>
+        <Fill>
+          <LinearGradient start={{ x: 10, y: 0 }} end={{ x: 90, y: 0 }} colors={[RED, WHITE]} />
+        </Fill>
+      </Canvas>,
+    );
+
+    const pixels = readCanvasPixels('canvas');
+    expect([pixels.getColor(0, 0), pixels.getColor(99, 0)]).toEqual([RED, WHITE]);
   });
 
   it('runs gesture callbacks', async () => {

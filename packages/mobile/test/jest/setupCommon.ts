@@ -23,6 +23,8 @@ const LIBRARY_WARNINGS = [
   /^\[Reanimated\] Dependencies should only be used on the web/,
   // The bottom sheet asks for a native view's handle, which a test renderer does not have.
   /^Couldn't find the scrollable node handle id/,
+  // The sortable list attaches its scroll ref to a native view too.
+  /animatedRef is not initialized in useScrollOffset/,
 ];
 
 // A test that expects a message replaces the method with `jest.spyOn(console, ...)`.
