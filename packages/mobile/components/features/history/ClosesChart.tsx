@@ -35,8 +35,13 @@ export function ClosesChart({
     return {
       points: closes.map(({ date, value }) => ({ x: Date.parse(date), y: value })),
       xLabels: times.map((value) => {
-        const isJanuary = new Date(value).getUTCMonth() === 0;
-        return { value, text: formatCalendarDate(value, isJanuary ? 'year' : 'month') };
+        const date = new Date(value);
+        // A bare year, since five of them with a CJK suffix overlap on a narrow phone.
+        const text =
+          date.getUTCMonth() === 0
+            ? String(date.getUTCFullYear())
+            : formatCalendarDate(value, 'month');
+        return { value, text };
       }),
     };
   }, [closes, formatCalendarDate]);

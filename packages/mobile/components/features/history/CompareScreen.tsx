@@ -24,6 +24,11 @@ export function CompareScreen(): ReactElement {
   const drawdown = peakDate ? findDrawdown(history, peakDate) : history.drawdowns.at(-1);
   if (!drawdown) return <MissingEntry isPending={isPending} />;
 
+  const describeRank = (rank: number) => {
+    const value = t('history.outOf', { value: rank, total: history.drawdowns.length });
+    return drawdown.recoveryDate ? value : t('history.compare.soFar', { value });
+  };
+
   return (
     <Screen>
       <ScreenHeader
@@ -35,11 +40,8 @@ export function CompareScreen(): ReactElement {
           <StatisticsRow
             items={RANK_CRITERIA.map((criterion) => ({
               label: t(`history.compare.${criterion}Rank`),
-              value: t('history.outOf', {
-                value: getRank(drawdown, history, criterion),
-                total: history.drawdowns.length,
-              }),
-              className: 'text-xl',
+              value: describeRank(getRank(drawdown, history, criterion)),
+              className: 'text-lg',
             }))}
           />
         </Card>

@@ -43,8 +43,6 @@ export function ComparisonCard({ drawdown, history }: ComparisonCardProps): Reac
         {others.map((other) => (
           <Chip
             key={other.peakDate}
-            role="radio"
-            aria-checked={other === highlighted}
             label={`${formatDrawdownYears(other)} · ${formatPct(other.drawdownPct)}`}
             isSelected={other === highlighted}
             onPress={() => setChosenPeakDate(other.peakDate)}

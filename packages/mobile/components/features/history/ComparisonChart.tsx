@@ -52,7 +52,7 @@ export function ComparisonChart({
       points,
       overlays,
       xLabels: ticks(0, maxX, 4).map((value) => ({ value, text: formatNumber(value) })),
-      yLabels: ticks(minY, -1, 3).map((value) => ({ value, text: formatChange(value, 0) })),
+      yLabels: ticks(minY, 0, 3).map((value) => ({ value, text: formatChange(value, 0) })),
     };
   }, [drawdown, highlighted, history, colors, formatChange, formatNumber]);
 
@@ -74,16 +74,14 @@ export function ComparisonChart({
   return (
     <View className="gap-2 px-2 py-3" testID="comparison-chart">
       <View className="px-1.5">
-        <View className="flex-row flex-wrap gap-x-4">
-          {lines.map(({ item, color }) => (
-            <View key={color} className="flex-row items-center gap-1.5">
-              <View className="h-1 w-3 rounded-full" style={{ backgroundColor: color }} />
-              <Text isNumeric className="font-semibold text-sm">
-                {describeLine(item, selectedIndex)}
-              </Text>
-            </View>
-          ))}
-        </View>
+        {lines.map(({ item, color }) => (
+          <View key={color} className="flex-row items-center gap-1.5">
+            <View className="h-1 w-3 rounded-full" style={{ backgroundColor: color }} />
+            <Text isNumeric className="font-semibold text-sm">
+              {describeLine(item, selectedIndex)}
+            </Text>
+          </View>
+        ))}
         <Text isNumeric className="text-xs text-muted">
           {selectedIndex === null ? t('history.compare.hint') : describeDay(selectedIndex)}
         </Text>

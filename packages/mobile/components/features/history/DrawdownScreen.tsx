@@ -55,7 +55,7 @@ export function DrawdownScreen(): ReactElement {
       date: recoveryDate,
       level: recoveryClose,
       color: colors.upFill,
-      labelPosition: 'above',
+      labelPosition: 'aboveLeft',
     });
   }
 

@@ -1,7 +1,7 @@
 import { greatest, least } from 'd3-array';
 import { router, useLocalSearchParams } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,13 +57,13 @@ export function YearScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={String(year)} subtitle={t('history.priceReturn')}>
         <IconButton
-          icon={ArrowLeft}
+          icon={ChevronDown}
           label={t('history.years.previous')}
           isDisabled={!findYear(year - 1)}
           onPress={() => router.setParams({ year: year - 1 })}
         />
         <IconButton
-          icon={ArrowRight}
+          icon={ChevronUp}
           label={t('history.years.next')}
           isDisabled={!findYear(year + 1)}
           onPress={() => router.setParams({ year: year + 1 })}

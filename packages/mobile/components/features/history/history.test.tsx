@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { BUNDLED_HISTORY } from '@/lib/history/bundledHistory';
@@ -8,8 +8,8 @@ import { createPalette } from '@/lib/theme/tokens';
 import { createFakeApi, createJsonResponse } from '@/test/fakes/createFakeApi';
 import { PHONE_WINDOW } from '@/test/layout';
 import { readCanvasPixels } from '@/test/pixels';
+import { pressByRole } from '@/test/pressByRole';
 import { renderApp, type RenderAppOptions } from '@/test/renderApp';
-import { advanceTime } from '@/test/timers';
 import { setTimeZone } from '@/test/timeZone';
 
 const CRISIS_ROUTE = '/history/drawdown/2007-10-09';
@@ -17,11 +17,6 @@ const HIDDEN = { includeHiddenElements: true };
 
 function renderOffline(route: string, settings?: RenderAppOptions['settings']) {
   return renderApp({ route, settings, services: { api: createFakeApi({ condition: 'offline' }) } });
-}
-
-async function press(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(100);
 }
 
 function readChartColors(): string[] {
@@ -33,8 +28,8 @@ describe('with no network', () => {
   test('the bear market of 2007–2009 opens a chart with its peak, trough, drawdown and recovery', async () => {
     await renderOffline('/history', { appearance: 'dark' });
 
-    await press('radio', 'Bear markets');
-    await press('button', /^2007–2009, Global financial crisis/);
+    await pressByRole('radio', 'Bear markets');
+    await pressByRole('button', /^2007–2009, Global financial crisis/);
 
     for (const text of [
       '−56.8%',
@@ -70,7 +65,7 @@ describe('with no network', () => {
   test('a year opens a chart of its return', async () => {
     await renderOffline('/history');
 
-    await press('button', '2026, +6.1%');
+    await pressByRole('button', '2026, +6.1%');
 
     expect(screen.getByText('+6.1%')).toBeOnTheScreen();
     expect(screen.getByRole('adjustable')).toHaveAccessibleName(/from 6,845.50 to 7,265.61/);
@@ -86,7 +81,7 @@ describe('with no network', () => {
   test('the next-year button shows the next year', async () => {
     await renderOffline('/history/year/2007');
 
-    await press('button', 'Next year');
+    await pressByRole('button', 'Next year');
 
     expect(screen.getByText('−38.5%')).toBeOnTheScreen();
   });
@@ -94,8 +89,8 @@ describe('with no network', () => {
   test('the latest fall is shown as not recovered', async () => {
     await renderOffline('/history');
 
-    await press('radio', 'Falls');
-    await press('button', /^2026, Correction/);
+    await pressByRole('radio', 'Falls');
+    await pressByRole('button', /^2026, Correction/);
 
     expect(screen.getByText('70 days down, not recovered')).toBeOnTheScreen();
   });
@@ -127,7 +122,7 @@ describe('comparison', () => {
   test('ranks the chosen fall by depth and by length', async () => {
     await renderOffline(CRISIS_ROUTE);
 
-    await press('button', 'Compare with other falls');
+    await pressByRole('button', 'Compare with other falls');
 
     expect(screen.getByText('Rank by depth').parent).toHaveTextContent(/3 of 34/);
     expect(screen.getByText('Rank by length').parent).toHaveTextContent(/5 of 34/);
@@ -142,7 +137,7 @@ describe('comparison', () => {
   test('reads out the highlighted fall beside the chosen one', async () => {
     await renderOffline('/history/compare?peakDate=2007-10-09');
 
-    await press('radio', /^1987/);
+    await pressByRole('radio', /^1987/);
 
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /2007–2009.*1987/ });
   });

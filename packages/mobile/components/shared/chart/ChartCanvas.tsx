@@ -22,9 +22,9 @@ const AXIS_OPTIONS = {
   linear: HIDDEN_AXES,
   log: { ...HIDDEN_AXES, axisScales: { yAxisScale: 'log' } },
 } as const;
-/** Leaves room for the cursor's dot, and for marker labels where the chart has them. */
-const PADDING = { top: 6, bottom: 6, left: 6, right: 6 };
-const MARKER_PADDING = { ...PADDING, top: 24, bottom: 24 };
+const CURSOR_PADDING = { top: 6, bottom: 6, left: 6, right: 6 };
+const MARKER_LABEL_PADDING = { top: 24, bottom: 24 };
+const Y_LABEL_PADDING = { left: 48 };
 
 interface ChartCanvasProps extends ChartContent {
   width: number;
@@ -63,7 +63,11 @@ export const ChartCanvas = memo(function ChartCanvas({
       xKey="x"
       yKeys={Y_KEYS}
       domain={domain}
-      padding={markers?.length ? MARKER_PADDING : PADDING}
+      padding={{
+        ...CURSOR_PADDING,
+        ...(markers && MARKER_LABEL_PADDING),
+        ...(yLabels && Y_LABEL_PADDING),
+      }}
       axisOptions={AXIS_OPTIONS[yScaleType]}
       explicitSize={{ width, height }}
       onScaleChange={(x, y) => onScalesChange({ x, y })}

@@ -9,25 +9,34 @@ export const LABEL_HEIGHT = 20;
 
 interface ChartLabelProps {
   text: string;
-  centerX: number;
-  top: number;
+  x: number;
+  y: number;
+  /** The share of the label's width that is left of `x`, and of its height that is above `y`. */
+  anchor: { x: number; y: number };
   chartWidth: number;
   className: string;
 }
 
 /**
- * Text centered on `centerX`, but inside the chart. It is a native view because Skia's text has no
- * font fallback for CJK.
+ * Text at a position, moved sideways where it would leave the chart. It is a native view because
+ * Skia's text has no font fallback for CJK.
  */
-export function ChartLabel({ text, centerX, top, chartWidth, className }: ChartLabelProps) {
+export function ChartLabel({ text, x, y, anchor, chartWidth, className }: ChartLabelProps) {
   const [width, setWidth] = useState(0);
-  const left = Math.max(0, Math.min(centerX - width / 2, chartWidth - width));
+  const clampedX = Math.max(width * anchor.x, Math.min(x, chartWidth - width * (1 - anchor.x)));
 
   return (
     <Text
       className={`absolute left-0 text-xs ${className}`}
       // A translation, unlike `left`, does not narrow the space that the text is measured in.
-      style={{ top, transform: [{ translateX: left }] }}
+      style={{
+        top: y,
+        transform: [
+          { translateX: clampedX },
+          { translateX: `${-100 * anchor.x}%` },
+          { translateY: `${-100 * anchor.y}%` },
+        ],
+      }}
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}

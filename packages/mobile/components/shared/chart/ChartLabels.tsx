@@ -1,9 +1,16 @@
 import { View } from 'react-native';
 
-import { ChartLabel, LABEL_HEIGHT } from './ChartLabel';
+import { ChartLabel } from './ChartLabel';
 import type { AxisLabel, ChartContent, ChartScales } from './types';
 
-const LABEL_GAP = 5;
+const LABEL_GAP = 4;
+const MARKER_GAP = 7;
+const ANCHORS = {
+  above: { x: 0.5, y: 1 },
+  aboveLeft: { x: 1, y: 1 },
+  below: { x: 0.5, y: 0 },
+  left: { x: 1, y: 0.5 },
+};
 
 interface ChartLabelsProps extends Pick<ChartContent, 'points' | 'yLabels' | 'markers'> {
   xLabels?: readonly AxisLabel[];
@@ -27,8 +34,9 @@ export function ChartLabels({
         <ChartLabel
           key={value}
           text={text}
-          centerX={scales.x(value)}
-          top={height + LABEL_GAP}
+          x={scales.x(value)}
+          y={height + LABEL_GAP}
+          anchor={ANCHORS.below}
           chartWidth={width}
           className="text-muted"
         />
@@ -37,22 +45,23 @@ export function ChartLabels({
         <ChartLabel
           key={value}
           text={text}
-          centerX={0}
-          top={scales.y(value)}
+          x={scales.x(points[0]?.x ?? 0) - LABEL_GAP}
+          y={scales.y(value)}
+          anchor={ANCHORS.left}
           chartWidth={width}
-          className="pl-1.5 text-muted"
+          className="text-muted"
         />
       ))}
       {markers?.map(({ index, label, labelPosition }) => {
         const point = points[index];
-        const offset = labelPosition === 'above' ? -LABEL_HEIGHT - LABEL_GAP : LABEL_GAP;
         return (
           point && (
             <ChartLabel
               key={label}
               text={label}
-              centerX={scales.x(point.x)}
-              top={scales.y(point.y) + offset}
+              x={scales.x(point.x)}
+              y={scales.y(point.y) + (labelPosition === 'below' ? MARKER_GAP : -MARKER_GAP)}
+              anchor={ANCHORS[labelPosition]}
               chartWidth={width}
               className="font-bold"
             />

@@ -14,7 +14,7 @@ export interface ChartMarker {
   index: number;
   color: string;
   label: string;
-  labelPosition: 'above' | 'below';
+  labelPosition: 'above' | 'aboveLeft' | 'below';
 }
 
 /** A shaded range of the x axis. */
