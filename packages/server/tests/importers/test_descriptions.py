@@ -14,6 +14,7 @@ from tickertile.importers.report import ImportReport
         ("Acme Inc. Common Stock Class A", "Acme Inc. Class A"),
         ("Acme PLC American Depositary Shares (each representing two shares)", "Acme PLC"),
         ("Acme SA Sponsored ADR (Spain)", "Acme SA"),
+        ("Acme Corporation (REIT) Common Stock", "Acme Corporation"),
         ("Acme Limited Acme Limited", "Acme Limited"),
         ("Acme\u00a0Inc.\x00", "Acme Inc."),
     ],
@@ -26,6 +27,12 @@ def test_a_chinese_name_is_the_local_name() -> None:
     listing = parse_listing_file("symbol,name\n600519,贵州茅台\n", MarketId.CSI300).listings[0]
 
     assert (listing.name, listing.local_name) == (None, "贵州茅台")
+
+
+def test_removes_the_padding_of_a_chinese_name() -> None:
+    batch = parse_listing_file("symbol,name\n000858,五 粮 液\n", MarketId.CSI300)
+
+    assert batch.listings[0].local_name == "五粮液"
 
 
 @pytest.mark.parametrize(("header", "value"), [("sector_zh", "银行"), ("industry_ko", "보험업")])

@@ -34,7 +34,9 @@ def test_reads_negative_numbers(spelling: str) -> None:
     assert parse_number(spelling, DecimalSeparator.POINT) == (-1.5, False)
 
 
-@pytest.mark.parametrize("text", ["inf", "1e999", "1,23,4", "1.2.3", "about 12", "#DIV/0!"])
+@pytest.mark.parametrize(
+    "text", ["inf", "1e999", "1,23,4", "1.2.3", "about 12", "2.5 BIL", "#DIV/0!"]
+)
 def test_other_text_is_not_a_number(text: str) -> None:
     assert parse_number(text, DecimalSeparator.POINT) is None
 

@@ -66,6 +66,17 @@ def test_refuses_a_symbol_that_contradicts_the_ticker_row() -> None:
         parse_price_file("Price,Close\nTicker,ACME\nDate,\n2026-01-02,10\n", symbol="CORE")
 
 
+def test_london_closes_in_pounds_become_pence() -> None:
+    batch = parse_price_file("Date,Close (GBP)\n2026-01-02,25.5\n", symbol="SHEL.L")
+
+    assert batch.close_series[0].prices == [2550]
+
+
+def test_refuses_closes_in_a_foreign_currency() -> None:
+    with pytest.raises(ImportFileError, match=r"is in USD, but 7203\.T trades in JPY"):
+        parse_price_file("Date,Close (USD)\n2026-01-02,22.4\n", symbol="7203.T")
+
+
 def test_refuses_a_numeric_symbol_without_an_exchange() -> None:
     with pytest.raises(ImportFileError, match="--exchange"):
         parse_price_file("Date,Close\n2026-01-02,10\n", symbol="7203")

@@ -34,6 +34,10 @@ def test_unit_options_scale_caps_and_average_volumes() -> None:
     assert (listing.market_cap, listing.avg_volume30) == (33_834_950_000, 1_831_240)
 
 
+def test_reads_the_unit_in_the_volume_header() -> None:
+    assert parse_listing_file("symbol,price,Volume (000s)\nACME,10,25\n").quotes[0].volume == 25_000
+
+
 def test_a_52_week_high_in_percent_is_a_distance() -> None:
     batch = parse_listing_file("symbol,price,52-Week High\nACME,80,-20.00%\n")
 

@@ -173,8 +173,6 @@ def _run_import(kind: ImportKind, path: Path, options: ImportOptions) -> None:
 
 
 def _print_report(report: ImportReport, is_dry_run: bool) -> None:
-    # The report quotes the file, so Rich must not interpret it.
-    console = Console(markup=False, emoji=False, highlight=False, soft_wrap=True)
     sections = {
         "Dry run, nothing was stored" if is_dry_run else "Imported": [
             f"{label}: {count:,}" for label, count in report.counts.items()
@@ -185,5 +183,5 @@ def _print_report(report: ImportReport, is_dry_run: bool) -> None:
     }
     for title, lines in sections.items():
         if lines:
-            console.print(title, style="bold")
-            console.print(*(f"  {line}" for line in lines), sep="\n")
+            typer.secho(title, bold=True)
+            typer.echo("\n".join(f"  {line}" for line in lines))

@@ -23,6 +23,13 @@ def read_currencies(table: Table, symbols: list[str]) -> list[str | None]:
     ]
 
 
+def get_price_factor(stated_currency: str, trading_currency: str) -> float | None:
+    """Return the factor from one currency to the other, or None if it needs an exchange rate."""
+    if stated_currency == trading_currency:
+        return 1
+    return _PENCE_PER_POUND if (stated_currency, trading_currency) == (_POUNDS, PENCE) else None
+
+
 def read_price_factors(table: Table, currencies: list[str], report: ImportReport) -> Values:
     """Return the factor from each row's prices to `currencies`, or None for a foreign price."""
     header = table.headers.get(Column.PRICE)
@@ -30,12 +37,8 @@ def read_price_factors(table: Table, currencies: list[str], report: ImportReport
     for row_index, row_currency in enumerate(_parse_currency_column(table)):
         currency = currencies[row_index]
         stated_currency = (header and header.currency) or row_currency or currency
-        if stated_currency == currency:
-            factors.append(1)
-        elif (stated_currency, currency) == (_POUNDS, PENCE):
-            factors.append(_PENCE_PER_POUND)
-        else:
-            factors.append(None)
+        factors.append(get_price_factor(stated_currency, currency))
+        if factors[-1] is None:
             cell = table.describe_cell(Column.PRICE, row_index)
             report.add_warning(f"{cell} is left out, because the security trades in {currency}.")
     return factors

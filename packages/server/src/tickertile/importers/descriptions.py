@@ -15,6 +15,8 @@ from tickertile.importers.venues import find_venue
 from tickertile.services.ingestion.batch import Listing
 
 _CJK_CHARACTER = re.compile(r"[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]")
+# Chinese exchanges pad three-character names with spaces.
+_CHINESE_PADDING = re.compile(r"(?<=[\u3400-\u9fff]) (?=[\u3400-\u9fff])")
 _TEXT_COLUMNS = (Column.NAME, Column.LOCAL_NAME, Column.INDUSTRY, Column.EXCHANGE, Column.ISSUER_ID)
 
 
@@ -42,7 +44,7 @@ def _build_listing(
     return Listing(
         symbol=symbol,
         name=name and strip_share_description(name),
-        local_name=local_name,
+        local_name=local_name and _CHINESE_PADDING.sub("", local_name),
         sector=sector,
         industry=None if is_fund_industry(industry) else industry,
         exchange=venue.name if venue else None,

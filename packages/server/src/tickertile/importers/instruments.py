@@ -33,6 +33,9 @@ _FUND_SENIOR_SECURITY = re.compile(r"(?i)%|\brights?\b|\bpreferred s(?:tock|hare
 _UNIT = re.compile(r"(?i). units?\b")
 _UNIT_SYMBOL = re.compile(r"(?i)^[A-Z]{4}U$|[-./]U$")
 _PREFERRED_SYMBOL = re.compile(r"(?i)\^|-P[A-Z]$|[-. ]PR[-. ]?[A-Z]?$")
+_TRAILING_REMARK = re.compile(
+    r"(?i) \((?:the|new|reit|holding company|de|md|delaware|maryland|ireland|bermuda|canada)\)$"
+)
 _REPEATED_NAME = re.compile(r"(?i)^(.{8,100}) \1$")
 
 
@@ -63,9 +66,8 @@ def classify_non_common(symbol: str, name: str) -> str | None:
 
 def strip_share_description(name: str) -> str:
     """Cut `Common Stock`, `American Depositary Shares ...` and the like, keeping the class."""
-    description = _SHARE_DESCRIPTION.search(name)
-    if description is None or description.start() == 0:
-        return _REPEATED_NAME.sub(r"\1", name)
-    share_class = _SHARE_CLASS.match(name[description.end() :])
-    issuer = _REPEATED_NAME.sub(r"\1", name[: description.start()])
+    description = _SHARE_DESCRIPTION.search(name, pos=1)
+    issuer = name[: description.start()] if description else name
+    issuer = _REPEATED_NAME.sub(r"\1", _TRAILING_REMARK.sub("", issuer))
+    share_class = description and _SHARE_CLASS.match(name[description.end() :])
     return f"{issuer} {share_class[1]}" if share_class else issuer

@@ -23,6 +23,7 @@ from tickertile.importers.units import (
     read_caps_and_average_volumes,
     read_dividend_yields,
     read_range_bounds,
+    read_volumes,
 )
 from tickertile.services.ingestion.batch import Batch, Listing, Membership, Quote
 
@@ -107,7 +108,7 @@ def _read_figures(
         for symbol, currency in zip(symbols, stated_currencies, strict=True)
     ]
     price_factors = read_price_factors(table, currencies, report)
-    prices, volumes = read_column(Column.PRICE), read_column(Column.VOLUME)
+    prices, volumes = read_column(Column.PRICE), read_volumes(table, options, report)
     caps, average_volumes = read_caps_and_average_volumes(table, prices, volumes, options, report)
     caps = convert_market_caps(table, caps, currencies, units_per_usd)
     highs = convert_prices(read_range_bounds(table, Column.HIGH_52, prices, options, report))

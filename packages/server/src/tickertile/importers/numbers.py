@@ -17,7 +17,7 @@ _DECORATED_NUMBER = re.compile(
     rf"(?P<sign>[-+(]?) ?(?P<prefix>{_CURRENCY})? ?(?P<inner_sign>-?)"
     r"(?P<digits>[.,]?[0-9](?:[0-9.,' ]*[0-9])?)(?P<exponent>[eE][-+]?[0-9]{1,3})?"
     rf" ?(?P<trailing_sign>-?) ?(?:(?P<unit>(?i:{'|'.join(UNIT_MULTIPLIERS)}))\.?)?"
-    rf" ?(?:%|{_CURRENCY})?\)?%?"
+    rf" ?(?:%|(?P<suffix>{_CURRENCY}))?\)?%?"
 )
 _PLAIN_NUMBER = re.compile(r"-?[0-9]{1,30}(?:\.[0-9]+)?")
 _DIGIT_PATTERNS = {
@@ -51,9 +51,9 @@ def parse_number(text: str, separator: DecimalSeparator) -> Number | None:
     match = _DECORATED_NUMBER.fullmatch(clean_text(text).translate(_PUNCTUATION_TRANSLATION))
     if match is None or not _DIGIT_PATTERNS[separator].fullmatch(match["digits"]):
         return None
-    prefix = match["prefix"]
-    if prefix and len(prefix) == 3 and prefix.isalpha() and parse_currency(prefix) is None:
-        return None
+    for code in filter(None, match.group("prefix", "suffix")):
+        if len(code) == 3 and code.isalpha() and parse_currency(code) is None:
+            return None
     digits = match["digits"].translate(_DIGIT_TRANSLATIONS[separator])
     if match["exponent"] and len(digits) < len(match["digits"]):
         return None  # Exponent notation has no thousands separators.

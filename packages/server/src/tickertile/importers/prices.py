@@ -11,6 +11,7 @@ from tickertile.domain.symbols import InvalidSymbolError, normalize_symbol
 from tickertile.importers.as_of import convert_to_time
 from tickertile.importers.closes import CloseReader, DatedCloses
 from tickertile.importers.columns import Column
+from tickertile.importers.conversion import get_price_factor
 from tickertile.importers.dates import localize_time
 from tickertile.importers.errors import ImportFileError
 from tickertile.importers.options import CloseBasis, ImportOptions
@@ -47,7 +48,10 @@ def parse_prices(
             if split.date <= closes.dates[-1]
         ]
         divisors = compute_split_divisors(closes.dates, closes.prices, splits, options.closes)
-        prices = [price / divisor for price, divisor in zip(closes.prices, divisors, strict=True)]
+        factor = _get_currency_factor(table, symbol)
+        prices = [
+            price * factor / divisor for price, divisor in zip(closes.prices, divisors, strict=True)
+        ]
         _warn_of_jumps(table, closes, prices, report)
         # A vendor adjusts up to the day of the download, which `--as-of` can name.
         adjusted_through = max(closes.dates[-1], options.as_of or closes.dates[-1])
@@ -117,6 +121,17 @@ def _resolve_symbol(text: str, suffix: str | None) -> str:
             "or use --exchange."
         )
     return normalize_symbol(text, suffix=suffix)
+
+
+def _get_currency_factor(table: Table, symbol: str) -> float:
+    header, currency = table.headers[Column.CLOSE], get_exchange(symbol).currency
+    factor = get_price_factor(header.currency or currency, currency)
+    if factor is None:
+        raise ImportFileError(
+            f"Column {quote_cell(header.text)} is in {header.currency}, but {symbol} trades in "
+            f"{currency}."
+        )
+    return factor
 
 
 def _localize_dates(table: Table, rows_by_symbol: dict[str, Sequence[int]]) -> None:

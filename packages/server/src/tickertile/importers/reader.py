@@ -9,7 +9,7 @@ from collections.abc import Callable, Iterator, Sequence
 from datetime import date
 from itertools import islice
 from pathlib import Path
-from typing import Any
+from typing import Any, TextIO
 
 import charset_normalizer
 import openpyxl
@@ -19,7 +19,7 @@ from tickertile.importers.report import ImportReport
 
 PREVIEW_ROW_COUNT = 50
 _MAX_SHEET_ROW_COUNT = 1_048_576
-_MAX_SHEET_COLUMN_COUNT = 256
+MAX_COLUMN_COUNT = 256
 _MAX_PREVIEW_LINE_LENGTH = 10_000
 _DELIMITERS = ",;\t|"
 _ZIP_SIGNATURE = b"PK\x03\x04"
@@ -41,7 +41,12 @@ def read_rows(
     content = path.read_bytes()
     if content.startswith(_ZIP_SIGNATURE):
         return _read_workbook_rows(content, score_header)
-    return _read_csv_rows(_decode_text(content, encoding, report), score_header)
+    text = _decode_text(content, encoding, report)
+    if not text or text.isspace():
+        raise ImportFileError("The file is empty.")
+    # StringIO would hold four bytes for each character.
+    stream = io.TextIOWrapper(io.BytesIO(text.encode(errors="replace")), "utf-8", newline="")
+    return _read_csv_rows(stream, score_header)
 
 
 def _decode_text(content: bytes, encoding: str | None, report: ImportReport) -> str:
@@ -59,10 +64,7 @@ def _decode_text(content: bytes, encoding: str | None, report: ImportReport) -> 
     return str(match)
 
 
-def _read_csv_rows(text: str, score_header: HeaderScorer) -> Iterator[Row]:
-    if not text or text.isspace():
-        raise ImportFileError("The file is empty.")
-    stream = io.StringIO(text, newline="")
+def _read_csv_rows(stream: TextIO, score_header: HeaderScorer) -> Iterator[Row]:
     preview = [line[:_MAX_PREVIEW_LINE_LENGTH] for line in islice(stream, PREVIEW_ROW_COUNT)]
     # Title rows and footers mislead the sniffer, so it sees only the header line.
     header_line = max(preview, key=lambda line: score_header(re.split(f"[{_DELIMITERS}]", line)))
@@ -104,7 +106,7 @@ def _read_best_sheet(content: bytes, score_header: HeaderScorer) -> list[Row]:
             raise FileTooLargeError("The uncompressed workbook")
     workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
     previews = {
-        sheet: _read_sheet(sheet, PREVIEW_ROW_COUNT, _MAX_SHEET_COLUMN_COUNT)
+        sheet: _read_sheet(sheet, PREVIEW_ROW_COUNT, MAX_COLUMN_COUNT)
         for sheet in workbook.worksheets
     }
     sheet = max(

@@ -6,6 +6,7 @@ from tickertile.importers.errors import ImportFileError
 from tickertile.importers.text import quote_cell
 
 _MAX_EXAMPLE_COUNT = 5
+_MAX_REASON_COUNT = 20
 _MAX_WARNING_COUNT = 20
 
 
@@ -30,7 +31,9 @@ class ImportReport:
     line_numbers: dict[str, int] = field(default_factory=dict)
 
     def skip_row(self, line_number: int, value: str, reason: str) -> None:
-        """Record a skipped row. `reason` groups rows, so it must not quote the file."""
+        """Record a skipped row. Rows of the same `reason` are counted together."""
+        if reason not in self.skipped and len(self.skipped) >= _MAX_REASON_COUNT:
+            reason = "other reasons"
         rows = self.skipped.setdefault(reason, SkippedRows())
         rows.count += 1
         if len(rows.examples) < _MAX_EXAMPLE_COUNT:

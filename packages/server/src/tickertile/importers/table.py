@@ -15,11 +15,13 @@ from tickertile.importers.columns import (
 )
 from tickertile.importers.errors import ImportFileError
 from tickertile.importers.options import ImportOptions
-from tickertile.importers.reader import PREVIEW_ROW_COUNT, Row, read_rows
+from tickertile.importers.reader import MAX_COLUMN_COUNT, PREVIEW_ROW_COUNT, Row, read_rows
 from tickertile.importers.report import ImportReport
 from tickertile.importers.text import clean_text, is_missing, quote_cell
 
 _MAX_LISTED_HEADER_COUNT = 20
+# No useful cell is longer, and the bound keeps every pattern match fast.
+_MAX_CELL_LENGTH = 300
 
 
 @dataclass(frozen=True)
@@ -102,7 +104,8 @@ def _match_columns(
     """Return the index and header of the best match for each column of `layout`."""
     mapping = {normalize_header(text): column for text, column in options.columns.items()}
     matches: dict[Column, tuple[int, Header]] = {}
-    for index, text in enumerate(texts):
+    for index, full_text in enumerate(texts[:MAX_COLUMN_COUNT]):
+        text = full_text[:_MAX_CELL_LENGTH]
         mapped_column = mapping.get(normalize_header(text))
         for column in layout.columns:
             if mapped_column is None:
@@ -177,4 +180,4 @@ def _append_rows(
             continue
         table.line_numbers.append(line_number)
         for column_cells, index in targets:
-            column_cells.append(cells[index].strip())
+            column_cells.append(cells[index].strip()[:_MAX_CELL_LENGTH])

@@ -56,6 +56,11 @@ def read_caps_and_average_volumes(
     return caps, averages
 
 
+def read_volumes(table: Table, options: ImportOptions, report: ImportReport) -> Values:
+    volumes, _ = _read_scaled(table, Column.VOLUME, None, options, report)
+    return volumes
+
+
 def read_dividend_yields(table: Table, options: ImportOptions, report: ImportReport) -> Values:
     """Return the yields in percent."""
     column = Column.DIVIDEND_YIELD
