@@ -5,6 +5,7 @@ import { syncAlerts } from '@/components/features/alerts/sync/syncAlerts';
 import type { Services } from '@/services/Services';
 import { refreshEntitlement } from '@/store/entitlement';
 import { flushStores, loadStores } from '@/store/persistedStores';
+import { refreshWidgets } from '@/widgets/refreshWidgets';
 
 const TASK_NAME = 'background-refresh';
 const MINIMUM_INTERVAL_MINUTES = 15;
@@ -15,7 +16,7 @@ export function registerBackgroundRefresh(services: Services): void {
     await loadStores();
     // The later steps report the entitlement, which the store renews while the app is closed.
     await refreshEntitlement(services.billing);
-    await syncAlerts(services);
+    await Promise.all([syncAlerts(services), refreshWidgets(services)]);
     await flushStores();
     return BackgroundTaskResult.Success;
   });

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
+import { registerAndroidWidgets } from '@/components/features/widgets/registerAndroidWidgets';
 import type { Services } from '@/services/Services';
 
 import { AppRoot } from './AppRoot';
@@ -10,5 +11,6 @@ import { registerBackgroundRefresh } from './backgroundRefresh';
 export function registerApp(services: Services): void {
   void preventAutoHideAsync();
   registerBackgroundRefresh(services);
+  registerAndroidWidgets(services);
   registerRootComponent(() => <AppRoot services={services} />);
 }

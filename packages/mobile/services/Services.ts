@@ -6,6 +6,7 @@ import type { Billing } from './Billing';
 import type { Push } from './Push';
 import type { SecureStorage } from './SecureStorage';
 import type { Sharing } from './Sharing';
+import type { WidgetHost } from './WidgetHost';
 
 /** Everything outside the JavaScript runtime that an entry point hands to the app. */
 export interface Services extends ApiConnection {
@@ -17,4 +18,5 @@ export interface Services extends ApiConnection {
   sharing: Sharing;
   /** Null on a platform that keeps watchlists on the device. */
   syncStore: SyncStore | null;
+  widgetHost: WidgetHost;
 }

@@ -6,6 +6,7 @@ import { phoneAppIcons } from './phoneAppIcons';
 import { createPhonePush } from './phonePush';
 import { phoneSecureStorage } from './phoneSecureStorage';
 import { phoneSharing } from './phoneSharing';
+import { phoneWidgetHost } from './phoneWidgetHost';
 import type { Services } from './Services';
 
 export function createPhoneServices(apiUrl: string): Services {
@@ -19,5 +20,6 @@ export function createPhoneServices(apiUrl: string): Services {
     secureStorage: phoneSecureStorage,
     sharing: phoneSharing,
     syncStore: Platform.OS === 'ios' ? createICloudSyncStore() : null,
+    widgetHost: phoneWidgetHost,
   };
 }

@@ -5,6 +5,7 @@ import { useSettings } from './settings';
 import { useSyncSettings } from './sync';
 import { useWatchlists } from './watchlists';
 import { useWatchlistView } from './watchlistView';
+import { useWidgets } from './widgets';
 
 export const PERSISTED_STORES = [
   useSettings,
@@ -14,6 +15,7 @@ export const PERSISTED_STORES = [
   useWatchlists,
   useWatchlistView,
   useSyncSettings,
+  useWidgets,
 ];
 
 let firstLoad: Promise<unknown> | undefined;

@@ -24,6 +24,7 @@ export function CardList<Item>({
 }: CardListProps<Item>): ReactElement {
   return (
     <FlashList
+      nestedScrollEnabled
       data={items}
       keyExtractor={getKey}
       contentContainerStyle={CONTENT_STYLE}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +10,8 @@ import type { Snapshot } from '@/lib/api/types';
 import { getSecurityLabels } from '@/lib/market/securityNames';
 
 import { ChangePill } from './ChangePill';
+
+const MIN_WINDOW_WIDTH_FOR_BADGE = 360;
 
 interface SecurityRowProps {
   security: Snapshot;
@@ -24,7 +26,10 @@ interface SecurityRowProps {
   trailing?: ReactNode;
 }
 
-export function SymbolBadge({ symbol }: { symbol: string }): ReactElement {
+/** Gives its room to the name in a narrow window and under large text. */
+export function SymbolBadge({ symbol }: { symbol: string }): ReactElement | null {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_WINDOW_WIDTH_FOR_BADGE) return null;
   const [code = symbol] = symbol.split('.');
   return (
     <View aria-hidden className="h-10 w-10 items-center justify-center rounded-icon bg-accent-tint">
@@ -54,7 +59,6 @@ export function SecurityRow({
   const { language, formatPrice } = useFormatter();
   const isLargeText = useIsLargeText();
   const { title, subtitle } = getSecurityLabels(security, language);
-  const lineCount = isLargeText ? undefined : 1;
 
   return (
     <View className="flex-row items-center">
@@ -64,13 +68,13 @@ export function SecurityRow({
         className="min-h-[62px] flex-1 flex-row items-center gap-2.5 px-3.5 py-2"
       >
         {leading}
-        {!isLargeText && <SymbolBadge symbol={security.symbol} />}
+        <SymbolBadge symbol={security.symbol} />
         <View className={isLargeText ? 'flex-1 gap-1' : 'flex-1 flex-row items-center gap-2.5'}>
           <View className={isLargeText ? undefined : 'flex-1'}>
-            <Text numberOfLines={lineCount} className="font-bold">
+            <Text numberOfLines={isLargeText ? undefined : 2} className="font-bold">
               {title}
             </Text>
-            <Text numberOfLines={lineCount} className="text-sm text-secondary">
+            <Text numberOfLines={isLargeText ? undefined : 1} className="text-sm text-secondary">
               {detail ?? subtitle}
             </Text>
           </View>

@@ -45,8 +45,8 @@ export function Chip({
         numberOfLines={1}
         className={mergeClassNames(
           'shrink font-semibold text-sm',
-          isSelected && 'text-accent-text',
           isLocked && 'text-muted',
+          isSelected && 'text-accent-text',
         )}
       >
         {label}

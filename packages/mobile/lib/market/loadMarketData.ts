@@ -37,8 +37,9 @@ export async function fetchMarketData(
   api: ApiClient,
   marketId: MarketId,
   reusableData?: LoadedMarketData,
+  maxSecuritiesAgeMs = MAX_SECURITIES_AGE_MS,
 ): Promise<LoadedMarketData> {
-  if (reusableData && Date.now() - reusableData.securitiesFetchedAt < MAX_SECURITIES_AGE_MS) {
+  if (reusableData && Date.now() - reusableData.securitiesFetchedAt < maxSecuritiesAgeMs) {
     const returns = await fetchMarketReturns(api, marketId);
     if (returns.membersVersion === reusableData.returns.membersVersion) {
       return { ...reusableData, returns };

@@ -7,6 +7,7 @@ import { createFakePush } from './createFakePush';
 import { createFakeSecureStorage } from './createFakeSecureStorage';
 import { createFakeSharing } from './createFakeSharing';
 import { createFakeSyncStore } from './createFakeSyncStore';
+import { createFakeWidgetHost } from './createFakeWidgetHost';
 
 /** A test creates the fakes that it controls and passes them in `overrides`. */
 export function createFakeServices({
@@ -23,6 +24,7 @@ export function createFakeServices({
     secureStorage: createFakeSecureStorage(),
     sharing: createFakeSharing(),
     syncStore: createFakeSyncStore(),
+    widgetHost: createFakeWidgetHost(),
     ...overrides,
   };
 }

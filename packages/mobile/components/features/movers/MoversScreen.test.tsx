@@ -57,6 +57,17 @@ it('opens the market of a deep link', async () => {
   expect(await screen.findByText('Toyota')).toBeOnTheScreen();
 });
 
+it('opens the ranking and time frame of a deep link', async () => {
+  await renderApp({ route: '/movers?ranking=losers&frame=1W' });
+  expect(await findRankedSymbols()).toEqual(['NVDA', 'JNJ', 'AAPL']);
+});
+
+it('opens the Paywall for a deep link to a locked time frame', async () => {
+  const app = await renderApp({ route: '/movers?frame=1Y' });
+  await finishAnimations();
+  expect(app.getPathname()).toBe('/paywall');
+});
+
 it('says when nothing rose', async () => {
   const api = createFakeApi({ snapshots: [createSnapshot({ symbol: 'AAPL', changePct: -1 })] });
   await renderApp({ route: '/movers', services: { api } });

@@ -14,10 +14,10 @@ import { TimeFramePicker } from '@/components/shared/TimeFramePicker';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useLinkParameter } from '@/hooks/useLinkParameter';
+import { useLinkOption } from '@/hooks/useLinkParameter';
 import { useMarkets } from '@/hooks/useMarkets';
 import { useTimeFrame } from '@/hooks/useTimeFrame';
-import { MARKET_IDS } from '@/lib/market/constants';
+import { MARKET_IDS, TIME_FRAMES } from '@/lib/market/constants';
 import { updateSettings, useSettings } from '@/store/settings';
 
 import { MoverList } from './MoverList';
@@ -30,14 +30,14 @@ export function MoversScreen(): ReactElement {
   const [ranking, setRanking] = useState<(typeof RANKINGS)[number]>('gainers');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const marketId = useSettings((settings) => settings.marketId);
-  const { timeFrame } = useTimeFrame();
+  const { timeFrame, selectTimeFrame } = useTimeFrame();
   const states = useMarkets().data?.filter(({ id }) => id === marketId) ?? [];
   const query = useMovers(marketId, timeFrame, states);
   const movers = query.data?.[ranking];
   const marketName = t(`market.names.${marketId}`);
-  useLinkParameter('market', (value) =>
-    updateSettings({ marketId: MARKET_IDS.find((id) => id === value) ?? marketId }),
-  );
+  useLinkOption('market', MARKET_IDS, (id) => updateSettings({ marketId: id }));
+  useLinkOption('frame', TIME_FRAMES, selectTimeFrame);
+  useLinkOption('ranking', RANKINGS, setRanking);
 
   function renderPlaceholder(): ReactElement {
     if (!movers)

@@ -35,9 +35,8 @@ export function SearchField({ text, onChange }: SearchFieldProps): ReactElement 
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={mode}
-        placeholderTextColor={colors.muted}
         selectionColor={colors.accentText}
-        className="min-h-11 min-w-0 flex-1 py-1 font-medium text-[16px] text-primary"
+        className="min-h-11 min-w-0 flex-1 py-1 font-medium text-[16px] text-primary placeholder:text-muted"
       />
       {text !== '' && (
         <Touchable

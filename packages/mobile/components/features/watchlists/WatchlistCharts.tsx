@@ -37,6 +37,7 @@ export function WatchlistCharts({
 
   return (
     <FlashList
+      nestedScrollEnabled
       data={sortedSecurities}
       numColumns={useColumnCount()}
       keyExtractor={({ symbol }) => symbol}

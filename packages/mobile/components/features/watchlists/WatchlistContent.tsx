@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { NoDataState } from '@/components/shared/NoDataState';
 import { SecurityRowsSkeleton } from '@/components/shared/SecurityRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getCapWeights } from '@/lib/market/mapData';
+import { mergeClassNames } from '@/lib/theme/mergeClassNames';
 import { sortEntries } from '@/lib/watchlists/entries';
 import type { Watchlist } from '@/lib/watchlists/watchlist';
 import { updateWatchlistView, useWatchlistView, WATCHLIST_VIEWS } from '@/store/watchlistView';
@@ -74,13 +74,6 @@ export function WatchlistContent({ watchlist }: { watchlist: Watchlist }): React
         </ScreenScrollView>
       );
     }
-    if (view !== 'list' && !securities) {
-      return (
-        <ScreenScrollView>
-          <NoDataState onRetry={query.refetch} />
-        </ScreenScrollView>
-      );
-    }
     if (view === 'charts' && securities?.length) {
       const sortedSecurities = sortedEntries.flatMap(({ security }) => security ?? []);
       return (
@@ -91,6 +84,7 @@ export function WatchlistContent({ watchlist }: { watchlist: Watchlist }): React
         />
       );
     }
+    // The rows also stand in for the other views when there is nothing for those to draw.
     const onRemove = isReadOnly
       ? undefined
       : (symbol: string) => actions.removeSymbolWithUndo(watchlist, symbol);
@@ -128,7 +122,7 @@ export function WatchlistContent({ watchlist }: { watchlist: Watchlist }): React
         isReadOnly={isReadOnly}
         onAddStocks={addStocks}
       />
-      <View className={isOutdated ? 'flex-1 opacity-60' : 'flex-1'}>
+      <View className={mergeClassNames('min-h-[260px] flex-1', isOutdated && 'opacity-60')}>
         <WatchlistSummary query={query} securities={securities} hiddenCount={hiddenCount} />
         {renderView()}
       </View>

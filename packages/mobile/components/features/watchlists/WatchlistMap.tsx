@@ -16,7 +16,7 @@ import { createMapData } from '@/lib/market/mapData';
 const HORIZONTAL_MARGIN = 12;
 /** The height of the legend and the time-frame strip under the map. */
 const CONTROLS_HEIGHT = 84;
-const MIN_MAP_HEIGHT = 240;
+const MIN_MAP_HEIGHT = 180;
 
 interface WatchlistMapProps {
   securities: Snapshot[] | undefined;
@@ -41,7 +41,11 @@ export function WatchlistMap({ securities, sizeMode, onRefresh }: WatchlistMapPr
 
   return (
     <View className="flex-1" onLayout={({ nativeEvent: { layout } }) => setArea(layout)}>
-      <ScrollView contentContainerClassName="gap-1 px-3 pb-2" refreshControl={refreshControl}>
+      <ScrollView
+        nestedScrollEnabled
+        contentContainerClassName="gap-1 px-3 pb-2"
+        refreshControl={refreshControl}
+      >
         {scene ? (
           <HeatMap
             testID="watchlist-map"

@@ -1,10 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChangePill } from '@/components/shared/ChangePill';
 import { DataStatus } from '@/components/shared/DataStatus';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMarkets } from '@/hooks/useMarkets';
@@ -35,6 +37,14 @@ export function WatchlistSummary({
         securities.map((security) => security.changePct),
       )
     : null;
+  if (!securities && query.isError) {
+    const action = { label: t('common.retry'), onPress: () => void query.refetch() };
+    return (
+      <View className="px-3 pb-2">
+        <Notice icon={CloudOff} message={t('common.noData.title')} action={action} />
+      </View>
+    );
+  }
   return (
     <View className="min-h-7 flex-row flex-wrap items-center gap-x-2 gap-y-1 px-3.5 pb-2">
       {changePct !== null && <ChangePill changePct={changePct} />}

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -47,10 +48,11 @@ export function WatchlistsScreen(): ReactElement {
       </TabHeader>
       <AccountChangePrompt />
       {watchlist ? (
-        <>
+        // It scrolls only when the controls leave the stocks too little room, as in landscape.
+        <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
           <WatchlistChips watchlists={watchlists} selectedId={watchlist.id} />
           <WatchlistContent key={watchlist.id} watchlist={watchlist} />
-        </>
+        </ScrollView>
       ) : (
         <ScreenScrollView>
           <EmptyState
