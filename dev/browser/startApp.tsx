@@ -12,6 +12,7 @@ import { getApiUrl } from '../getApiUrl';
 import { createBrowserServices } from './createBrowserServices';
 import { emulateFontScale } from './emulateFontScale';
 import { loadFallbackFonts } from './loadFallbackFonts';
+import './preview.css';
 
 // The bottom sheet's text field calls this, which react-native-web has only under its old name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });

@@ -1,7 +1,7 @@
 /** `npm run check:bundles`: exports the production bundles and fails if one holds a stand-in. */
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { findDevelopmentSources } from './findDevelopmentSources';
@@ -12,11 +12,12 @@ const PLATFORMS = ['ios', 'android'];
 
 function exportBundles(): void {
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  // Hermes's bytecode compiler has no build for Linux on Arm.
-  execFileSync('npx', ['expo', 'export', ...platformOptions, '--source-maps', '--no-bytecode'], {
+  // Minifying does not change what a bundle holds, and the bytecode compiler does not run on Arm.
+  const outputOptions = ['--source-maps', '--no-minify', '--no-bytecode'];
+  execFileSync('npx', ['expo', 'export', ...platformOptions, ...outputOptions], {
     cwd: APP_DIRECTORY,
     env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.example.com' },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
 
@@ -35,8 +36,7 @@ function checkBundle(platform: string): void {
     developmentSources.length === 0,
     `The ${platform} bundle holds development files: ${developmentSources.join(', ')}`,
   );
-  const megabytes = (statSync(bundlePath).size / 1e6).toFixed(1);
-  console.log(`${platform}: ${megabytes} MB, ${sources.length} modules`);
+  console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
 }
 
 exportBundles();

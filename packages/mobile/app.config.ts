@@ -47,6 +47,7 @@ export default function createAppConfig(): ExpoConfig {
     icon: './assets/icons/default/icon.png',
     ios: {
       bundleIdentifier: APP_ID,
+      appleTeamId: process.env.APPLE_TEAM_ID,
       supportsTablet: true,
       // Three of the native dependencies ship no Package.swift.
       useCocoaPods: true,
@@ -90,6 +91,7 @@ export default function createAppConfig(): ExpoConfig {
       ],
       ['expo-localization', { supportedLocales: LANGUAGES }],
       ['expo-secure-store', { faceIDPermission: false }],
+      './plugins/withWidgets',
     ],
     extra: { apiUrl: readApiUrl() },
   };
