@@ -1,32 +1,13 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { MARKET_IDS } from '@/lib/market/constants';
 import { MAP_THEME_IDS } from '@/lib/theme/mapThemes';
 
+import { dragMap, holdMap } from '../../support/mapPointer';
 import type { Scenario, ScenarioContext } from '../Scenario';
 
-const HOLD_DURATION_MS = 600;
-
-/** Moves the pointer to a point of the map, given as shares of its width and height. */
-async function moveToMap(page: Page, xShare: number, yShare: number): Promise<void> {
-  const bounds = await page.getByTestId('heat-map').boundingBox();
-  if (!bounds) throw new Error('The map is not visible.');
-  await page.mouse.move(bounds.x + bounds.width * xShare, bounds.y + bounds.height * yShare, {
-    steps: 8,
-  });
-}
-
-async function holdTile(page: Page): Promise<void> {
-  await moveToMap(page, 0.1, 0.6);
-  await page.mouse.down();
-  await page.waitForTimeout(HOLD_DURATION_MS);
-}
-
-async function dragAcrossMap(page: Page): Promise<void> {
-  await moveToMap(page, 0.9, 0.5);
-  await page.mouse.down();
-  await moveToMap(page, 0.3, 0.5);
-}
+const holdTile = (page: Page) => holdMap(page, 0.1, 0.6);
+const dragAcrossMap = (page: Page) => dragMap(page, 0.9, 0.3);
 
 async function reopenOffline(page: Page, { setApiCondition }: ScenarioContext): Promise<void> {
   await setApiCondition('offline');
@@ -34,11 +15,20 @@ async function reopenOffline(page: Page, { setApiCondition }: ScenarioContext): 
   await page.getByRole('status').first().waitFor();
 }
 
+async function removeMembers(route: Route): Promise<void> {
+  const response = await route.fetch();
+  // Both responses keep their shape, with every array emptied.
+  const json: unknown = JSON.parse(await response.text(), (_, value: unknown) =>
+    Array.isArray(value) ? [] : value,
+  );
+  await route.fulfill({ response, json });
+}
+
 const openPicker = (index: number) => (page: Page) =>
   page.getByTestId('map-scroll-view').getByRole('button').nth(index).click();
 
 export const scenarios: Scenario[] = [
-  { name: 'map', route: '/' },
+  { name: 'map-home', route: '/' },
   {
     name: 'map-full',
     route: '/',
@@ -87,6 +77,12 @@ export const scenarios: Scenario[] = [
     variants: ['light', 'german', 'large-text'],
   },
   { name: 'map-offline', route: '/', steps: reopenOffline, variants: ['dark', 'german', 'small'] },
+  {
+    name: 'map-empty-market',
+    route: '/',
+    variants: ['dark', 'german'],
+    prepare: (page) => page.route('**/markets/sp500/*', removeMembers),
+  },
   { name: 'map-loading', route: '/', apiCondition: 'slow', variants: ['dark', 'light'] },
   { name: 'map-no-data', route: '/', apiCondition: 'offline', variants: ['dark', 'german'] },
   ...MARKET_IDS.map((marketId): Scenario => ({

@@ -17,10 +17,19 @@ import type { Contribution } from '@/lib/market/statistics';
 import { mergeClassNames } from '@/lib/theme/mergeClassNames';
 
 const MAX_FRACTION_DIGITS = 6;
+const MAX_BAR_WIDTH = 52;
 
 const KINDS = {
-  contributors: { icon: TrendingUp, emptyKey: 'map.contribution.noContributors' },
-  detractors: { icon: TrendingDown, emptyKey: 'map.contribution.noDetractors' },
+  contributors: {
+    icon: TrendingUp,
+    emptyKey: 'map.contribution.noContributors',
+    barClassName: 'h-1 min-w-1 rounded-full bg-up-fill',
+  },
+  detractors: {
+    icon: TrendingDown,
+    emptyKey: 'map.contribution.noDetractors',
+    barClassName: 'h-1 min-w-1 rounded-full bg-down-fill',
+  },
 } as const;
 
 interface ContributionCardProps {
@@ -32,8 +41,8 @@ interface ContributionCardProps {
 }
 
 /** Returns enough digits for two significant ones in the largest contribution, which is tiny in a small group. */
-function getFractionDigits([largest]: readonly Contribution[]): number {
-  const digitCount = 1 - Math.floor(Math.log10(Math.abs(largest?.points ?? 1)));
+function getFractionDigits(largestPoints: number): number {
+  const digitCount = 1 - Math.floor(Math.log10(Math.abs(largestPoints)));
   return Math.min(Math.max(2, digitCount), MAX_FRACTION_DIGITS);
 }
 
@@ -46,7 +55,8 @@ export function ContributionCard({
 }: ContributionCardProps): ReactElement {
   const { t } = useTranslation();
   const { language, formatChange, formatNumber } = useFormatter();
-  const fractionDigits = getFractionDigits(contributions);
+  const largestPoints = contributions[0]?.points ?? 1;
+  const fractionDigits = getFractionDigits(largestPoints);
 
   function renderRow({ securityIndex, points }: Contribution): ReactElement | undefined {
     const security = getCurrentSnapshot(data, securityIndex);
@@ -66,9 +76,15 @@ export function ContributionCard({
         onPress={() => onSelectSecurity(security)}
         className="min-h-12 justify-center px-3.5 py-1.5"
       >
-        <Text numberOfLines={1} className="font-bold text-sm">
-          {getSecurityLabels(security, language).title}
-        </Text>
+        <View className="flex-row items-center justify-between gap-2">
+          <Text numberOfLines={1} className="shrink font-bold text-sm">
+            {getSecurityLabels(security, language).title}
+          </Text>
+          <View
+            className={KINDS[kind].barClassName}
+            style={{ width: (MAX_BAR_WIDTH * points) / largestPoints }}
+          />
+        </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-1">
           <Text isNumeric className="text-xs text-secondary">
             {change}

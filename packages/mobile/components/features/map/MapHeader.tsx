@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { ShareButton } from '@/components/features/share/ShareButton';
 import { useGroupNames } from '@/components/shared/heat-map/useGroupNames';
@@ -39,6 +39,11 @@ export function MapHeader({
   const marketName = t(`market.names.${marketId}`);
   const level = zoomPath.at(-1);
   const groupName = level && getGroupNames(level)[0];
+
+  // A zoom replaces the element that had the screen reader's focus, so the new level is spoken.
+  useEffect(() => {
+    if (groupName !== undefined) AccessibilityInfo.announceForAccessibility(groupName);
+  }, [groupName]);
 
   return (
     <View className="min-h-11 flex-row items-center gap-2 px-3">

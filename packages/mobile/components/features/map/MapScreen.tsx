@@ -130,13 +130,13 @@ export function MapScreen(): ReactElement {
             onZoomOut={zoomOut}
             onChooseMarket={() => setIsMarketPickerOpen(true)}
           />
-          <MarketSummary marketId={marketId} query={query} scene={scene} />
           <ScrollView
             ref={scrollViewRef}
             testID="map-scroll-view"
             contentContainerClassName="grow"
             refreshControl={refreshControl}
           >
+            <MarketSummary marketId={marketId} query={query} scene={scene} />
             {renderBody()}
           </ScrollView>
           <GuideCard

@@ -5,10 +5,11 @@ const MAP_MARGIN = 8;
 const PANE_WIDTH_SHARE = 0.35;
 const MIN_PANE_WIDTH = 360;
 /** The header, chips, legend, time frames, breadth and tab bar, which share the first screen with the map. */
-const CONTROLS_HEIGHT = 308;
+const CONTROLS_HEIGHT = 322;
 /** The header and the tab bar, which do not scroll. */
-const FIXED_HEIGHT = 140;
-const MIN_MAP_HEIGHT = 300;
+const FIXED_HEIGHT = 120;
+const MIN_MAP_HEIGHT = 290;
+const MAX_HEIGHT_PER_WIDTH = 1.6;
 
 interface Insets {
   top: number;
@@ -41,5 +42,12 @@ export function getMapScreenLayout(
     safeHeight - CONTROLS_HEIGHT,
     Math.min(MIN_MAP_HEIGHT, safeHeight - FIXED_HEIGHT),
   );
-  return { viewport: { width: Math.floor(width), height: Math.floor(height) }, isWide, paneWidth };
+  return {
+    viewport: {
+      width: Math.floor(width),
+      height: Math.floor(Math.min(height, width * MAX_HEIGHT_PER_WIDTH)),
+    },
+    isWide,
+    paneWidth,
+  };
 }
