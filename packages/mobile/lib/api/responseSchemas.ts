@@ -8,6 +8,13 @@ const optionalNumber = z.number().nullable();
 const instant = z.iso.datetime({ offset: true });
 const timeFrame = z.enum(TIME_FRAMES);
 
+/** Every refresh checks up to 66,000 numbers, and `z.array` would make that a visible pause. */
+const numberColumn = z.custom<(number | null)[]>(
+  (column) =>
+    Array.isArray(column) && column.every((value) => value === null || Number.isFinite(value)),
+  'Expected an array of numbers and nulls',
+);
+
 const knownTimeZones = new Set<string>();
 
 /** Formatting a time in a zone that the device does not know throws. */
@@ -75,9 +82,9 @@ export const marketReturnsSchema = z
     ...marketStateShape,
     membersVersion: z.string(),
     symbols: z.array(z.string()),
-    prices: z.array(optionalNumber),
-    volumes: z.array(optionalNumber),
-    changePct: z.record(timeFrame, z.array(optionalNumber)),
+    prices: numberColumn,
+    volumes: numberColumn,
+    changePct: z.record(timeFrame, numberColumn),
     indexChangePct: z.record(timeFrame, optionalNumber),
   })
   .refine(
