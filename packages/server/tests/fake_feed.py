@@ -14,6 +14,7 @@ def make_feed_quote(symbol: str, price: object, **fields: object) -> dict[str, o
 
 class FakeFeedServer:
     def __init__(self) -> None:
+        self.is_simulated = False
         self.requests: list[httpx.Request] = []
         # A document's fields, a raw response or an exception, by path.
         self.replies: dict[str, dict[str, Any] | httpx.Response | Exception] = {
@@ -53,4 +54,4 @@ class FakeFeedServer:
             raise reply
         if isinstance(reply, httpx.Response):
             return reply
-        return httpx.Response(200, json={"isSimulated": False, **reply})
+        return httpx.Response(200, json={"isSimulated": self.is_simulated, **reply})

@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Any
 
 import pytest
@@ -77,6 +78,14 @@ def test_gainers_hold_only_risers_and_losers_only_fallers(client: TestClient) ->
         "losers": ["DOWN"],
         "mostActive": ["DOWN", "FLAT", "UP"],
     }
+
+
+def test_halted_member_is_not_a_mover(ingest: Ingest, client: TestClient) -> None:
+    ingest(quotes=[make_quote("NONE", 30, previous_close=10, as_of=date(2026, 2, 27))])
+
+    gainers = client.get("/markets/sp500/movers").json()["gainers"]
+
+    assert [row["symbol"] for row in gainers] == ["UP"]
 
 
 def test_gainers_are_the_twenty_largest_in_order(ingest: Ingest, client: TestClient) -> None:

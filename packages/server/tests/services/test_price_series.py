@@ -9,6 +9,7 @@ from hypothesis import strategies as st
 
 from tests.fake_feed import FakeFeedServer
 from tests.helpers import NOW, FixedClock, Ingest, make_closes, make_market, make_quote
+from tickertile.domain.time_frames import TimeFrame
 from tickertile.feed.client import Feed
 from tickertile.services.price_series import downsample_points
 
@@ -50,6 +51,13 @@ class TestPriceSeries:
         series = get_series(client, "1Y")
 
         assert (series["baseline"], series["prices"]) == (None, [70, 80, 90, 100, 102])
+
+    def test_reported_change_implies_a_baseline(self, client: TestClient, ingest: Ingest) -> None:
+        ingest(quotes=[make_quote("A", 120, change_pcts={TimeFrame.ONE_YEAR: 100})])
+
+        series = get_series(client, "1Y")
+
+        assert (series["baseline"], series["prices"]) == (60, [60, 70, 80, 90, 100, 120])
 
     def test_day_uses_the_valid_intraday_prices(self, client: TestClient) -> None:
         series = get_series(client, "1D")

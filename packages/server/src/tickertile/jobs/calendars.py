@@ -16,7 +16,7 @@ def refresh_calendars(database: Database, clock: Clock) -> None:
     """Write the trading sessions of all exchanges, unless that was done within the last day."""
     now = clock()
     with database.begin() as session:
-        task = tasks.load_tasks(session, CALENDARS_TASK).get(CALENDARS_TASK)
+        task = tasks.find_task(session, CALENDARS_TASK)
     if task and task.succeeded_at and now - task.succeeded_at < REFRESH_INTERVAL:
         return
 

@@ -1,7 +1,7 @@
 """The jobs that poll the feed. With several workers, one runs each job and the others skip it."""
 
 import logging
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -18,11 +18,10 @@ from tickertile.repositories import tasks
 from tickertile.repositories.locks import try_lock
 from tickertile.repositories.markets import load_members
 from tickertile.services import feed_sync
-from tickertile.services.ingestion.report import IngestionReport
+from tickertile.services.ingestion.report import UNKNOWN_SYMBOL, IngestionReport
 
 logger = logging.getLogger(__name__)
 
-LISTINGS_INTERVAL = timedelta(hours=1)
 CLOSES_BATCH_SIZE = 100
 # Ten years, and room for a baseline that precedes the start of the longest time frame.
 CLOSES_HISTORY = timedelta(days=3760)
@@ -44,10 +43,11 @@ class FeedJobs:
         with self._begin_task(feed_sync.MARKETS_TASK) as session:
             if not try_lock(session, feed_sync.MARKETS_TASK):
                 return
-            market_ids = feed_sync.list_feed_markets(self.feed)
+            document = self.feed.fetch_markets()
+            market_ids = feed_sync.list_known_markets(document)
             self._record_markets(market_ids)
             for group in (market_ids[:1], market_ids[1:]):
-                self._sync_listings(group)
+                self._sync_listings(group, document.is_simulated)
                 self._sync_closes(group)
 
     def _record_markets(self, market_ids: list[MarketId]) -> None:
@@ -56,12 +56,11 @@ class FeedJobs:
             tasks.delete_tasks(session, map(feed_sync.get_listings_task, unlisted_ids))
             tasks.record_success(session, feed_sync.MARKETS_TASK, self.clock())
 
-    def _sync_listings(self, market_ids: list[MarketId]) -> None:
+    def _sync_listings(self, market_ids: list[MarketId], is_simulated: bool) -> None:
         for market_id in market_ids:
             name, now = feed_sync.get_listings_task(market_id), self.clock()
             with self._begin_task(name) as session:
-                task = tasks.load_tasks(session, name).get(name)
-                if not (task and task.succeeded_at and now - task.succeeded_at < LISTINGS_INTERVAL):
+                if feed_sync.are_listings_due(session, market_id, is_simulated, now):
                     _log_skipped_rows(feed_sync.sync_listings(session, self.feed, market_id, now))
                     logger.info("Loaded the listings of %s", market_id)
 
@@ -105,6 +104,6 @@ class FeedJobs:
 
 
 def _log_skipped_rows(report: IngestionReport) -> None:
-    if report.skipped_rows:
-        counts = Counter(row.kind for row in report.skipped_rows)
-        logger.debug("Skipped rows: %s. The first: %s", dict(counts), report.skipped_rows[0])
+    # A feed may well cover symbols that belong to no market.
+    if rows := [row for row in report.skipped_rows if row.reason != UNKNOWN_SYMBOL]:
+        logger.info("Skipped %d feed rows. The first is %s of %s: %s", len(rows), *rows[0])

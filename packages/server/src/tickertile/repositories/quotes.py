@@ -2,7 +2,7 @@ from collections.abc import Collection, Iterable, Sequence
 from datetime import date, datetime
 from typing import NamedTuple, TypeVar
 
-from sqlalchemy import ColumnElement, func, select, text
+from sqlalchemy import ColumnElement, select, text
 from sqlalchemy.orm import Session
 
 from tickertile.models.quotes import QuoteRow
@@ -52,10 +52,6 @@ def load_stored_quotes(session: Session, symbols: Iterable[str]) -> dict[str, St
 
 def load_changed_quotes(session: Session, after_version: int) -> dict[str, StoredQuote]:
     return _load_quotes(session, StoredQuote, QuoteRow.data_version > after_version)
-
-
-def get_newest_quote_time(session: Session) -> datetime | None:
-    return session.scalar(select(func.max(QuoteRow.as_of)))
 
 
 def save_quotes(session: Session, quotes: Iterable[LatestQuote], data_version: int) -> None:

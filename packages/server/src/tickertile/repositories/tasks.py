@@ -9,9 +9,12 @@ from tickertile.models.tasks import CloseSyncRow, TaskRow
 from tickertile.repositories.bulk import is_any_of, upsert_rows
 
 
-def load_tasks(session: Session, name_prefix: str = "") -> dict[str, TaskRow]:
-    statement = select(TaskRow).where(TaskRow.name.startswith(name_prefix))
-    return {task.name: task for task in session.scalars(statement.order_by(TaskRow.name))}
+def find_task(session: Session, name: str) -> TaskRow | None:
+    return session.get(TaskRow, name, populate_existing=True)
+
+
+def load_tasks(session: Session) -> dict[str, TaskRow]:
+    return {task.name: task for task in session.scalars(select(TaskRow).order_by(TaskRow.name))}
 
 
 def record_success(session: Session, name: str, now: datetime, cursor: str | None = None) -> None:

@@ -10,8 +10,9 @@ from tickertile.domain.markets import MarketId, get_index_symbol
 from tickertile.domain.sectors import find_sector
 from tickertile.errors import FeedError
 from tickertile.feed.client import Feed
-from tickertile.feed.contract import FeedDocument, FeedListing, FeedPrice
+from tickertile.feed.contract import FeedDocument, FeedListing, FeedPrice, MarketsDocument
 from tickertile.repositories import tasks
+from tickertile.repositories.markets import find_market
 from tickertile.services.ingestion import ingest_batch
 from tickertile.services.ingestion.batch import (
     Batch,
@@ -28,6 +29,7 @@ QUOTES_TASK = "feed:quotes"
 CLOSES_TASK = "feed:closes"
 MARKETS_TASK = "feed:markets"
 
+LISTINGS_INTERVAL = timedelta(hours=1)
 # Repeated requests reach back this far, to pick up late corrections.
 OVERLAP = timedelta(days=7)
 
@@ -36,11 +38,21 @@ def get_listings_task(market_id: MarketId) -> str:
     return f"feed:listings:{market_id}"
 
 
-def list_feed_markets(feed: Feed) -> list[MarketId]:
-    market_ids = feed.fetch_markets().market_ids
-    if known_ids := [market_id for market_id in MarketId if market_id in market_ids]:
+def list_known_markets(document: MarketsDocument) -> list[MarketId]:
+    if known_ids := [market_id for market_id in MarketId if market_id in document.market_ids]:
         return known_ids
     raise FeedError("GET /markets returned no known market id")
+
+
+def are_listings_due(
+    session: Session, market_id: MarketId, is_simulated: bool, now: datetime
+) -> bool:
+    """Return whether the stored listings are over an hour old, or from a simulated predecessor."""
+    task = tasks.find_task(session, get_listings_task(market_id))
+    market = find_market(session, market_id)
+    if not (task and task.succeeded_at and market) or (market.is_simulated and not is_simulated):
+        return True
+    return now - task.succeeded_at >= LISTINGS_INTERVAL
 
 
 def sync_listings(
@@ -88,9 +100,9 @@ def sync_closes(
 
 
 def sync_quotes(session: Session, feed: Feed, now: datetime) -> IngestionReport:
-    task = tasks.load_tasks(session, QUOTES_TASK).get(QUOTES_TASK)
+    task = tasks.find_task(session, QUOTES_TASK)
     cursor = task.cursor if task else None
-    market_ids = list_feed_markets(feed)
+    market_ids = list_known_markets(feed.fetch_markets())
     document = feed.fetch_quotes(cursor)
     if cursor is None and not document.quotes:
         raise FeedError("GET /quotes returned no quotes")
@@ -109,7 +121,7 @@ def sync_quotes(session: Session, feed: Feed, now: datetime) -> IngestionReport:
 
 def _get_split_start(session: Session, now: datetime) -> date:
     """Return a date before which all of the feed's splits have been seen."""
-    task = tasks.load_tasks(session, QUOTES_TASK).get(QUOTES_TASK)
+    task = tasks.find_task(session, QUOTES_TASK)
     return ((task and task.succeeded_at) or now).date() - OVERLAP
 
 

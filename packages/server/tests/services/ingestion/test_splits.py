@@ -114,7 +114,7 @@ def test_closes_are_adjusted_once_in_any_order_of_arrival(
 ) -> None:
     ingest(**make_market("A"), quotes=[make_quote("A", 102)])
     closes = make_closes("A", {"2026-03-03": close}, adjusted_through)
-    batches = [{"splits": [TEN_FOR_ONE]}, {"close_series": [closes]}]
+    batches: list[dict[str, object]] = [{"splits": [TEN_FOR_ONE]}, {"close_series": [closes]}]
 
     for batch in batches if is_split_first else reversed(batches):
         ingest(**batch)

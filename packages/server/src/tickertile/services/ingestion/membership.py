@@ -3,6 +3,7 @@ from tickertile.repositories import markets
 from tickertile.repositories.securities import list_symbols_without_market_cap
 from tickertile.services.ingestion.batch import Batch, Membership
 from tickertile.services.ingestion.context import IngestionContext
+from tickertile.services.ingestion.report import SIMULATED_OVER_REAL
 
 
 def ingest_membership(context: IngestionContext, batch: Batch, membership: Membership) -> None:
@@ -18,7 +19,7 @@ def ingest_membership(context: IngestionContext, batch: Batch, membership: Membe
     if stored and stored.is_simulated and not batch.is_simulated:
         markets.clear_confirmation(context.session, market_id)
     elif stored and batch.is_simulated and not stored.is_simulated:
-        report.skip_row("membership", market_id, "simulated data never replaces real data")
+        report.skip_row("membership", market_id, SIMULATED_OVER_REAL)
         return
     elif stored and batch.as_of < stored.members_as_of:
         reason = f"the stored members are newer ({stored.members_as_of:%Y-%m-%d})"

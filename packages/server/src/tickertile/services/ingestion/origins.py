@@ -13,7 +13,7 @@ from tickertile.domain.markets import MARKET_IDS_BY_INDEX_SYMBOL
 from tickertile.repositories import securities
 from tickertile.services.ingestion.batch import Batch, CloseSeries, Listing, Quote, Split
 from tickertile.services.ingestion.context import IngestionContext
-from tickertile.services.ingestion.report import RowKind
+from tickertile.services.ingestion.report import SIMULATED_OVER_REAL, UNKNOWN_SYMBOL, RowKind
 
 Row = TypeVar("Row", Listing, Quote, CloseSeries, Split)
 
@@ -58,8 +58,7 @@ def claim_securities(context: IngestionContext, batch: Batch) -> Batch:
     def keep_writable(kind: RowKind, rows: Sequence[Row]) -> list[Row]:
         for row in rows:
             if row.symbol not in writable_symbols:
-                is_known = row.symbol in origins
-                reason = "simulated data never replaces real data" if is_known else "unknown symbol"
+                reason = SIMULATED_OVER_REAL if row.symbol in origins else UNKNOWN_SYMBOL
                 context.report.skip_row(kind, row.symbol, reason)
         return [row for row in rows if row.symbol in writable_symbols]
 

@@ -5,6 +5,9 @@ from typing import Literal, NamedTuple
 
 RowKind = Literal["listing", "membership", "split", "close", "quote", "exchange rate"]
 
+UNKNOWN_SYMBOL = "unknown symbol"
+SIMULATED_OVER_REAL = "simulated data never replaces real data"
+
 
 class SkippedRow(NamedTuple):
     kind: RowKind

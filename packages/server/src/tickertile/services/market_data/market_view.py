@@ -1,7 +1,8 @@
 """One market at one data version."""
 
 import heapq
-from collections.abc import Iterable, Mapping
+from collections import defaultdict
+from collections.abc import Callable, Iterable, Mapping
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from functools import cached_property
@@ -103,18 +104,31 @@ class MarketView:
         }
 
     def build_movers(self, time_frame: TimeFrame) -> dict[str, list[SnapshotRow]]:
-        changes = [member.changes[time_frame] or 0 for member in self.members]
-        scores = {
-            "gainers": changes,
-            "losers": [-change for change in changes],
-            "mostActive": [member.volume or 0 for member in self.members],
-        }
-        return {name: self._build_rows(self._rank(scores[name]), time_frame) for name in scores}
+        members = self._list_trading_members()
 
-    def _rank(self, scores: list[float]) -> list[Security]:
-        """Return the members with the highest positive scores."""
-        indexes = heapq.nlargest(MOVER_COUNT, range(len(scores)), key=scores.__getitem__)
-        return [self.members[index] for index in indexes if scores[index] > 0]
+        def rank_members(get_score: Callable[[Security], float]) -> list[SnapshotRow]:
+            scored_members = (member for member in members if get_score(member) > 0)
+            top_members = heapq.nlargest(MOVER_COUNT, scored_members, key=get_score)
+            return self._build_rows(top_members, time_frame)
+
+        return {
+            "gainers": rank_members(lambda member: member.changes[time_frame] or 0),
+            "losers": rank_members(lambda member: -(member.changes[time_frame] or 0)),
+            "mostActive": rank_members(lambda member: member.volume or 0),
+        }
+
+    def _list_trading_members(self) -> list[Security]:
+        """Leave out halted members, whose last quote is from an earlier day than most others'."""
+        dates: dict[Exchange, list[date]] = defaultdict(list)
+        for member in self.members:
+            if member.trading_date:
+                dates[member.profile.exchange].append(member.trading_date)
+        usual_dates = {exchange: sorted(days)[len(days) // 2] for exchange, days in dates.items()}
+        return [
+            member
+            for member in self.members
+            if member.trading_date and member.trading_date >= usual_dates[member.profile.exchange]
+        ]
 
     def _build_rows(self, members: Iterable[Security], time_frame: TimeFrame) -> list[SnapshotRow]:
         class_counts = self.roster.class_counts

@@ -30,26 +30,29 @@ def search_securities(data: MarketData, query: str) -> list[SnapshotRow]:
     if not key:
         return []
 
-    def get_order(entry: _Entry) -> tuple[int, float, str]:
-        security = data.securities[entry.symbol]
-        size = convert_to_usd(
-            security.market_cap or 0, security.profile.currency, data.units_per_usd
-        )
-        return _rank_match(entry, key), -(size or 0), entry.symbol
+    def get_size(symbol: str) -> float:
+        security = data.securities[symbol]
+        market_cap, currency = security.market_cap or 0, security.profile.currency
+        return convert_to_usd(market_cap, currency, data.units_per_usd) or 0
 
-    code_key = key.lstrip("0")
-    entries = _build_index(data.catalog)
-    matches = (entry for entry in entries if key in entry.text or code_key == entry.code_key)
-    best_matches = heapq.nsmallest(RESULT_COUNT, matches, key=get_order)
-    return data.list_snapshots((entry.symbol for entry in best_matches), TimeFrame.ONE_DAY)
+    symbols: list[str] = []
+    for tier in _list_match_tiers(_build_index(data.catalog), key):
+        symbols += heapq.nlargest(RESULT_COUNT - len(symbols), tier, key=get_size)
+    return data.list_snapshots(symbols, TimeFrame.ONE_DAY)
 
 
-def _rank_match(entry: _Entry, key: str) -> int:
-    if key == entry.symbol_key:
-        return 0
-    if key.lstrip("0") == entry.code_key:
-        return 1
-    return 2 if f" {key}" in entry.text else 3
+def _list_match_tiers(entries: list[_Entry], key: str) -> tuple[list[str], ...]:
+    """Return the symbols that match as a symbol, a code, the start of a word, and anywhere."""
+    tiers: tuple[list[str], ...] = ([], [], [], [])
+    code_key, word_start = key.lstrip("0"), f" {key}"
+    for entry in entries:
+        if entry.symbol_key == key:
+            tiers[0].append(entry.symbol)
+        elif entry.code_key == code_key:
+            tiers[1].append(entry.symbol)
+        elif key in entry.text:
+            tiers[2 if word_start in entry.text else 3].append(entry.symbol)
+    return tiers
 
 
 def _to_key(text: str) -> str:
@@ -61,9 +64,9 @@ def _to_key(text: str) -> str:
 @lru_cache(maxsize=1)
 def _build_index(catalog: Catalog) -> list[_Entry]:
     return [
-        _build_entry(profile)
-        for profile in catalog.profiles.values()
-        if not is_index(profile.symbol)
+        _build_entry(catalog.profiles[symbol])
+        for symbol in sorted(catalog.profiles)
+        if not is_index(symbol)
     ]
 
 

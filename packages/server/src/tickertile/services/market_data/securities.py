@@ -63,13 +63,23 @@ def build_security(profile: Profile, quote: StoredQuote | None) -> Security:
     changes = {
         frame: round_change(100 * (quote.price / baseline - 1)) if baseline else reported_change
         for frame, baseline, reported_change in zip(
-            TIME_FRAMES, list_baselines(quote), reported_changes, strict=True
+            TIME_FRAMES, _list_baselines(quote), reported_changes, strict=True
         )
     }
     return Security(profile, quote, changes)
 
 
-def list_baselines(quote: StoredQuote) -> list[float | None]:
+def find_baseline(quote: StoredQuote, time_frame: TimeFrame) -> float | None:
+    """Return the frame's baseline close, else the one that its reported change implies."""
+    index = TIME_FRAMES.index(time_frame)
+    reported_change = (quote.reported_change_pcts or _NO_VALUES)[index]
+    implied_baseline = (
+        None if reported_change is None else quote.price / (1 + reported_change / 100)
+    )
+    return _list_baselines(quote)[index] or implied_baseline
+
+
+def _list_baselines(quote: StoredQuote) -> list[float | None]:
     """Return the close that each time frame is measured from, in the order of `TimeFrame`."""
     previous_close, *other_baselines = quote.baselines or _NO_VALUES
     return [quote.previous_close or previous_close, *other_baselines]
