@@ -41,7 +41,7 @@ export function EditableWatchlistRow({
     <Card className="min-h-[62px] flex-row items-center gap-2 py-2 pr-3">
       {onMove && (
         <Sortable.Handle>
-          <View className="-mr-3.5 h-11 w-11 items-center justify-center">
+          <View testID="drag-handle" className="-mr-3.5 h-11 w-11 items-center justify-center">
             <Icon icon={GripVertical} color="muted" />
           </View>
         </Sortable.Handle>
