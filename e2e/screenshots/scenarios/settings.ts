@@ -13,7 +13,7 @@ function createSheetScenario(name: string, row: 'appIcon' | 'language'): Scenari
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'free', route: '/settings', height: 1560 },
+  { name: 'free', route: '/settings', height: 1640 },
   {
     name: 'supporter',
     route: '/settings',

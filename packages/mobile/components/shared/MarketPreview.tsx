@@ -7,7 +7,7 @@ import { selectLargestSecurities } from '@/lib/market/largestSecurities';
 import type { MapThemeId } from '@/lib/theme/mapThemes';
 import { useSettings } from '@/store/settings';
 
-import { StaticHeatMap } from './heat-map/StaticHeatMap';
+import { HeatMapImage } from './heat-map/HeatMapImage';
 import { useMapScene } from './heat-map/useMapScene';
 
 interface MarketPreviewProps {
@@ -40,8 +40,8 @@ export function MarketPreview({
       style={{ height }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      {scene && scene.data.securities.length > 0 ? (
-        <StaticHeatMap scene={scene} testID={`market-preview-${themeId}`} />
+      {scene && scene.geometry.layout.tiles.length > 0 ? (
+        <HeatMapImage scene={scene} testID={`market-preview-${themeId}`} />
       ) : (
         fallback
       )}

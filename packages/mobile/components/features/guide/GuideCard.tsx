@@ -9,6 +9,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useModalFocusStore } from '@/store/modalFocus';
 import { updateSettings, useSettings } from '@/store/settings';
 
@@ -25,7 +26,7 @@ const STEP_ICONS = {
 };
 
 /** Large text scrolls inside this share of the window's height, so that the map stays in view. */
-const MAX_TEXT_HEIGHT_SHARE = 0.25;
+const MAX_TEXT_HEIGHT_SHARE = 0.28;
 
 interface GuideCardProps {
   /** Called with the next step, or with null at the end, so that the Map can scroll to its subject. */
@@ -36,6 +37,7 @@ interface GuideCardProps {
 export function GuideCard({ onStepChange }: GuideCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isSeen = useSettings((settings) => settings.guideSeen);
   const isSheetOpen = useModalFocusStore((state) => state.openModalCount > 0);
   const [step, setStep] = useState<GuideStep>('map');
@@ -65,9 +67,9 @@ export function GuideCard({ onStepChange }: GuideCardProps): ReactElement | null
         <View className="w-full max-w-[560px] gap-1.5 rounded-card border border-accent bg-surface p-3">
           <ScrollView key={step} style={{ maxHeight: height * MAX_TEXT_HEIGHT_SHARE }}>
             <View className="min-h-[60px] flex-row gap-3">
-              <IconBadge icon={STEP_ICONS[step]} size="medium" />
+              {!isLargeText && <IconBadge icon={STEP_ICONS[step]} size="medium" />}
               <View className="flex-1 gap-0.5">
-                <Text role="heading" className="font-bold text-md">
+                <Text role="heading" maxFontSizeMultiplier={1.5} className="font-bold text-md">
                   {t(`guide.steps.${step}.title`)}
                 </Text>
                 <Text className="text-sm text-secondary">{t(`guide.steps.${step}.message`)}</Text>

@@ -2,8 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import type { BillingOutcome } from '@/hooks/useBillingRequests';
@@ -24,6 +25,14 @@ export function OutcomeNotice({
   outcome: BillingOutcome | null;
 }): ReactElement | null {
   const { t } = useTranslation();
-  if (outcome === null || outcome === 'purchased' || outcome === 'restored') return null;
-  return <Notice {...NOTICE_STYLES[outcome]} message={t(`paywall.messages.${outcome}`)} />;
+  const isShown = outcome !== null && outcome !== 'purchased' && outcome !== 'restored';
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (isShown) AccessibilityInfo.announceForAccessibility(t(`paywall.messages.${outcome}`));
+  }, [isShown, outcome, t]);
+
+  return isShown ? (
+    <Notice {...NOTICE_STYLES[outcome]} message={t(`paywall.messages.${outcome}`)} />
+  ) : null;
 }

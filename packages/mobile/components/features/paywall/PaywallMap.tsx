@@ -28,7 +28,7 @@ export function PaywallMap(): ReactElement {
       />
       <LinearGradient
         colors={[`${background}00`, background]}
-        locations={[0.35, 0.92]}
+        locations={[0.3, 0.84]}
         style={StyleSheet.absoluteFill}
       />
     </View>

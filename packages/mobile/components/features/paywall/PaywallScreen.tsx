@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/components/layout/goBack';
@@ -20,9 +20,13 @@ import { StoreUnavailable } from './StoreUnavailable';
 import { SubscriptionDetails } from './SubscriptionDetails';
 import { useCloseOnUnlock } from './useCloseOnUnlock';
 
+/** Below this window width the title is set smaller, so that the plans show without scrolling. */
+const COMPACT_WIDTH = 380;
+
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const { billing } = useServices();
   const params = useLocalSearchParams<{ feature?: string }>();
   const feature = SUPPORTER_FEATURES.find((candidate) => candidate === params.feature);
@@ -38,7 +42,13 @@ export function PaywallScreen(): ReactElement {
           style={{ paddingBottom: bottom + 8 }}
         >
           <View className="gap-1">
-            <Text role="heading" maxFontSizeMultiplier={1.5} className="font-extrabold text-3xl">
+            <Text
+              role="heading"
+              maxFontSizeMultiplier={1.5}
+              className={
+                width < COMPACT_WIDTH ? 'font-extrabold text-2xl' : 'font-extrabold text-3xl'
+              }
+            >
               {t(isAlreadySupporter ? 'paywall.supporter.title' : 'paywall.title')}
             </Text>
             <Text className="text-secondary">

@@ -5,7 +5,7 @@ import { type HostInstance, Image, View } from 'react-native';
 import appIcon from '@/assets/icons/default/preview.png';
 import { TREND_TEXT_CLASS_NAMES } from '@/components/shared/ChangePill';
 import { MapLegend } from '@/components/shared/heat-map/MapLegend';
-import { StaticHeatMap } from '@/components/shared/heat-map/StaticHeatMap';
+import { HeatMapImage } from '@/components/shared/heat-map/HeatMapImage';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getTrend } from '@/lib/format/numbers';
@@ -66,7 +66,7 @@ export function ShareImage({ ref, map, scene }: ShareImageProps): ReactElement {
           {subtitle}
         </ImageText>
       </View>
-      <StaticHeatMap scene={scene} testID="share-map" />
+      <HeatMapImage scene={scene} testID="share-map" />
       <MapLegend scene={scene} allowFontScaling={false} />
       <View className="flex-row items-center gap-2 px-0.5">
         <Image aria-hidden source={appIcon} style={LOGO_STYLE} />
