@@ -1,0 +1,34 @@
+import { getCurrentLocale } from '@/i18n/getCurrentLocale';
+import { getI18n } from '@/i18n/getI18n';
+import type { Services } from '@/services/Services';
+import { useWatchlists } from '@/store/watchlists';
+import { useWidgets } from '@/store/widgets';
+
+import { getPresetName } from './document/createStrings';
+import { loadWidgetDocument } from './loadWidgetDocument';
+import { findWatchlist } from './preset';
+
+type WidgetServices = Pick<Services, 'apiUrl' | 'fetch' | 'widgetHost'>;
+
+let lastRefresh = Promise.resolve();
+
+function updateHost(services: WidgetServices): Promise<void> {
+  const { t } = getI18n(getCurrentLocale().language);
+  const { watchlists } = useWatchlists.getState();
+  return services.widgetHost.updateWidgets({
+    presets: useWidgets.getState().presets.map((preset) => ({
+      ...preset,
+      name: getPresetName(t, preset, findWatchlist(preset, watchlists)),
+    })),
+    loadDocument: (preset, dimensions) => loadWidgetDocument(services, preset, dimensions),
+  });
+}
+
+/**
+ * Rewrites every widget. Refreshes run in order, so that a slow one cannot overwrite a later one.
+ * Never rejects: after a failure the widgets keep their content until the next refresh.
+ */
+export function refreshWidgets(services: WidgetServices): Promise<void> {
+  lastRefresh = lastRefresh.then(() => updateHost(services)).catch(() => undefined);
+  return lastRefresh;
+}
