@@ -4,6 +4,7 @@ import pytest
 
 from tests.helpers import NOW
 from tests.importers.parsing import parse_listing_file, parse_price_file
+from tickertile.domain.markets import MarketId
 from tickertile.importers.errors import ImportFileError
 from tickertile.importers.options import DateOrder
 
@@ -88,3 +89,12 @@ def test_a_file_without_any_date_is_current() -> None:
 def test_refuses_a_future_date() -> None:
     with pytest.raises(ImportFileError, match="future"):
         parse_listing_file(LISTING, as_of=date(2026, 3, 9))
+
+
+def test_a_date_that_is_over_at_the_exchange_stands_for_its_close() -> None:
+    # It is already 5 March in Tokyo, and still 4 March in New York.
+    content = "symbol,price,date\n7203.T,3000,2026-03-04\nACME,10,2026-03-04\n"
+
+    batch = parse_listing_file(content, MarketId.GLOBAL)
+
+    assert [quote.as_of for quote in batch.quotes] == [date(2026, 3, 4), NOW]

@@ -4,9 +4,12 @@ from tests.importers.parsing import parse_listing_file
 from tickertile.domain.markets import MarketId
 from tickertile.domain.time_frames import TimeFrame
 from tickertile.importers.errors import ImportFileError
-from tickertile.importers.options import Unit, YieldUnit
+from tickertile.importers.options import RatioUnit, Unit
 
 SCALED_LISTING = "Ticker,Market Cap,Average Volume,Price\nACME,33834.95,1831.24,119.11\n"
+FRACTION_LISTING = "symbol,price,pct_change\n" + "".join(
+    f"S{index},10,0.02\n" for index in range(10)
+)
 
 
 @pytest.mark.parametrize(
@@ -50,7 +53,7 @@ def test_ambiguous_dividend_yield_is_refused_with_its_option() -> None:
 
 
 def test_yield_unit_option_converts_fractions_to_percent() -> None:
-    batch = parse_listing_file("symbol,dividend yield\nACME,0.02\n", yield_unit=YieldUnit.FRACTION)
+    batch = parse_listing_file("symbol,dividend yield\nACME,0.02\n", yield_unit=RatioUnit.FRACTION)
 
     assert batch.listings[0].dividend_yield_pct == 2
 
@@ -93,3 +96,37 @@ def test_a_price_in_another_currency_is_left_out() -> None:
     batch = parse_listing_file("symbol,Price (USD)\n7203.T,22.4\nACME,10\n", MarketId.GLOBAL)
 
     assert [quote.symbol for quote in batch.quotes] == ["ACME"]
+
+
+def test_a_file_converted_to_dollars_gives_no_price_or_trading_currency() -> None:
+    batch = parse_listing_file("symbol,price,eps,currency\n7203.T,20,2,USD\n", MarketId.GLOBAL)
+
+    assert (batch.quotes, batch.listings[0].currency, batch.listings[0].eps_ttm) == ([], None, None)
+
+
+def test_a_cap_in_the_currency_of_a_converted_file_is_converted_back() -> None:
+    content = "symbol,market cap,currency\n7203.T,300B,USD\n"
+
+    batch = parse_listing_file(content, MarketId.GLOBAL, units_per_usd={"JPY": 150})
+
+    assert batch.listings[0].market_cap == 45e12
+
+
+def test_a_london_share_in_dollars_beside_shares_in_pence_trades_in_dollars() -> None:
+    batch = parse_listing_file(
+        "symbol,price,currency\nIHG,140,USD\nSHEL,2550,GBX\n", MarketId.FTSE100
+    )
+
+    assert (batch.quotes[0].price, batch.listings[0].currency) == (140, "USD")
+
+
+def test_changes_that_could_be_fractions_are_refused_with_their_option() -> None:
+    with pytest.raises(ImportFileError, match="--change-unit fraction"):
+        parse_listing_file(FRACTION_LISTING)
+
+
+@pytest.mark.parametrize(("unit", "expected"), [(RatioUnit.FRACTION, 2), (RatioUnit.PERCENT, 0.02)])
+def test_change_unit_option_settles_the_changes(unit: RatioUnit, expected: float) -> None:
+    batch = parse_listing_file(FRACTION_LISTING, change_unit=unit)
+
+    assert batch.quotes[0].change_pcts == {TimeFrame.ONE_DAY: expected}

@@ -45,11 +45,16 @@ def settings() -> Settings:
     return Settings(database_url="postgresql://", operator_token=SecretStr(TOKEN))
 
 
-def test_an_upload_is_imported_and_reported(client: TestClient) -> None:
+def test_an_upload_is_imported(client: TestClient) -> None:
+    client.post(URL, files=FILES, headers=AUTHORIZATION)
+
+    assert client.get("/markets/sp500/snapshots").json()[0]["price"] == 12.5
+
+
+def test_an_upload_is_answered_with_the_report(client: TestClient) -> None:
     response = client.post(URL, files=FILES, headers=AUTHORIZATION)
 
     assert response.json()["counts"]["Members added"] == 1
-    assert client.get("/markets/sp500/snapshots").json()[0]["price"] == 12.5
 
 
 def test_query_parameters_are_the_import_options(client: TestClient) -> None:

@@ -5,7 +5,7 @@ from typing import Any, Protocol
 import pytest
 from fastapi.testclient import TestClient
 
-from tests.helpers import NOW
+from tests.helpers import NOW, get_field_by_symbol
 from tests.importers.parsing import write_file
 from tickertile.database import Database
 from tickertile.domain.markets import MarketId
@@ -44,11 +44,6 @@ def run_import(database: Database, tmp_path: Path) -> RunImport:
     return import_content
 
 
-def get_values(client: TestClient, field: str, market_id: str = "sp500") -> dict[str, Any]:
-    rows = client.get(f"/markets/{market_id}/snapshots").json()
-    return {row["symbol"]: row[field] for row in rows}
-
-
 def get_closes(client: TestClient) -> list[float]:
     prices: list[float] = client.get("/prices?symbols=ACME&frame=1Y").json()[0]["prices"]
     return prices
@@ -57,9 +52,13 @@ def get_closes(client: TestClient) -> list[float]:
 def test_the_api_serves_an_imported_listing(run_import: RunImport, client: TestClient) -> None:
     run_import(LISTING)
 
-    assert get_values(client, "shortName") == {"ACME": "Acme", "BOLT": "Bolt", "CORE": "Core"}
-    assert get_values(client, "marketCap") == {"ACME": 5e9, "BOLT": 3e9, "CORE": None}
-    assert get_values(client, "changePct") == {"ACME": 2, "BOLT": -1, "CORE": None}
+    assert get_field_by_symbol(client, "shortName") == {
+        "ACME": "Acme",
+        "BOLT": "Bolt",
+        "CORE": "Core",
+    }
+    assert get_field_by_symbol(client, "marketCap") == {"ACME": 5e9, "BOLT": 3e9, "CORE": None}
+    assert get_field_by_symbol(client, "changePct") == {"ACME": 2, "BOLT": -1, "CORE": None}
 
 
 def test_repeating_an_import_changes_nothing(run_import: RunImport) -> None:
@@ -80,8 +79,8 @@ def test_an_older_file_never_replaces_newer_values(
 
     report = run_import("symbol,market_cap,price\nACME,1000000000,20\n", as_of=date(2026, 2, 2))
 
-    assert get_values(client, "price") == {"ACME": 102, "BOLT": 50, "CORE": 20}
-    assert get_values(client, "marketCap")["ACME"] == 5e9
+    assert get_field_by_symbol(client, "price") == {"ACME": 102, "BOLT": 50, "CORE": 20}
+    assert get_field_by_symbol(client, "marketCap")["ACME"] == 5e9
     assert "the stored members are newer" in report.warnings[0]
 
 
@@ -92,8 +91,8 @@ def test_holdings_set_members_and_keep_caps_and_names(
 
     report = run_import(HOLDINGS)
 
-    assert get_values(client, "marketCap") == {"ACME": 5e9, "BOLT": 3e9, "DASH": None}
-    assert get_values(client, "name")["ACME"] == "Acme Inc."
+    assert get_field_by_symbol(client, "marketCap") == {"ACME": 5e9, "BOLT": 3e9, "DASH": None}
+    assert get_field_by_symbol(client, "name")["ACME"] == "Acme Inc."
     assert report.counts["Members without a market cap"] == 1
 
 
@@ -105,7 +104,11 @@ def test_removing_over_half_of_the_members_is_refused_and_stores_nothing(
     with pytest.raises(MassRemovalError, match=r"2 of the 3 members.*--replace"):
         run_import("symbol,name\nACME,Renamed\n")
 
-    assert get_values(client, "shortName") == {"ACME": "Acme", "BOLT": "Bolt", "CORE": "Core"}
+    assert get_field_by_symbol(client, "shortName") == {
+        "ACME": "Acme",
+        "BOLT": "Bolt",
+        "CORE": "Core",
+    }
 
 
 def test_replace_allows_removing_over_half(run_import: RunImport, client: TestClient) -> None:
@@ -113,7 +116,7 @@ def test_replace_allows_removing_over_half(run_import: RunImport, client: TestCl
 
     run_import("symbol,name\nACME,Acme\n", replace=True)
 
-    assert list(get_values(client, "name")) == ["ACME"]
+    assert list(get_field_by_symbol(client, "name")) == ["ACME"]
 
 
 def test_a_dry_run_reports_changes_and_stores_none(
@@ -122,7 +125,7 @@ def test_a_dry_run_reports_changes_and_stores_none(
     report = run_import(LISTING, dry_run=True)
 
     assert report.counts["Members added"] == 3
-    assert get_values(client, "name") == {}
+    assert get_field_by_symbol(client, "name") == {}
 
 
 def test_a_row_that_ingestion_skips_is_reported_with_its_line(run_import: RunImport) -> None:
@@ -139,7 +142,7 @@ def test_imported_rates_size_a_market_of_mixed_currencies(
     run_import("currency,units_per_usd\nJPY,150\n", ImportKind.RATES)
 
     assert "no rate is stored for JPY" in report.warnings[0]
-    assert get_values(client, "marketCapUsd", "global") == {"7203.T": 3e11, "ACME": 3e12}
+    assert get_field_by_symbol(client, "marketCapUsd", "global") == {"7203.T": 3e11, "ACME": 3e12}
 
 
 def test_refuses_two_rates_for_one_currency(run_import: RunImport) -> None:

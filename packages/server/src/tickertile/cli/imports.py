@@ -16,8 +16,8 @@ from tickertile.importers.options import (
     DecimalSeparator,
     ImportKind,
     ImportOptions,
+    RatioUnit,
     Unit,
-    YieldUnit,
     parse_column_mappings,
 )
 from tickertile.importers.report import ImportReport
@@ -63,7 +63,10 @@ def import_listings(
         Unit | None, typer.Option(help="The unit of average volumes.")
     ] = None,
     yield_unit: Annotated[
-        YieldUnit | None, typer.Option(help="The unit of dividend yields.")
+        RatioUnit | None, typer.Option(help="The unit of dividend yields.")
+    ] = None,
+    change_unit: Annotated[
+        RatioUnit | None, typer.Option(help="The unit of price changes.")
     ] = None,
     encoding: EncodingOption = None,
     decimal: DecimalOption = None,
@@ -80,6 +83,7 @@ def import_listings(
         cap_unit=cap_unit,
         average_volume_unit=average_volume_unit,
         yield_unit=yield_unit,
+        change_unit=change_unit,
         encoding=encoding,
         decimal=decimal,
         date_order=date_order,

@@ -59,7 +59,7 @@ def parse_listings(
         )
         return replace(batch, fills_gaps_only=True)
 
-    times = _read_quote_times(table, day, options, now)
+    times = _read_quote_times(table, symbols, day, options, now)
     listings, quotes = _read_figures(
         table, list(batch.listings), times, units_per_usd, options, report
     )
@@ -75,13 +75,16 @@ def _is_holdings_table(table: Table) -> bool:
 
 
 def _read_quote_times(
-    table: Table, day: date | None, options: ImportOptions, now: datetime
+    table: Table, symbols: list[str], day: date | None, options: ImportOptions, now: datetime
 ) -> list[date | datetime]:
     """A past date stands for that day's close. Today's prices may still be moving."""
     has_dates = Column.DATE in table.cells
     row_dates = read_dates(table, options) if has_dates else [day] * len(table.line_numbers)
-    days = (row_date or day for row_date in row_dates)
-    return [row_day if row_day and row_day < now.date() else now for row_day in days]
+    times: list[date | datetime] = []
+    for symbol, row_date in zip(symbols, row_dates, strict=True):
+        row_day, today = row_date or day, get_exchange(symbol).get_local_date(now)
+        times.append(row_day if row_day and row_day < today else now)
+    return times
 
 
 def _read_figures(
@@ -117,13 +120,17 @@ def _read_figures(
     pe, forward_pe, ps, pb, eps, betas = map(
         read_column, (Column.PE, Column.FORWARD_PE, Column.PS, Column.PB, Column.EPS, Column.BETA)
     )
+    # London files give EPS in pence or in pounds without saying which.
+    eps = [
+        value if factor and currency != PENCE else None
+        for value, factor, currency in zip(eps, price_factors, currencies, strict=True)
+    ]
     listings = [
         replace(
             listing,
             currency=stated_currencies[index],
             market_cap=caps[index],
-            # London files give EPS in pence or in pounds without saying which.
-            eps_ttm=None if pe[index] or currencies[index] == PENCE else eps[index],
+            eps_ttm=None if pe[index] else eps[index],
             pe=pe[index],
             pe_ntm=forward_pe[index],
             ps=ps[index],

@@ -100,7 +100,7 @@ def _resolve_symbol(row: _RowIdentity, market_id: MarketId, default_suffix: str 
     venue = find_venue(row.exchange) if row.exchange else None
     suffix = venue.suffix if venue else default_suffix
     # A bare symbol is American by convention, unless the row itself suggests otherwise.
-    is_doubtful = suffix is None and (
+    has_foreign_marker = suffix is None and (
         row.exchange or row.symbol[:1].isdigit() or (row.currency or "USD").upper() != "USD"
     )
     try:
@@ -108,7 +108,7 @@ def _resolve_symbol(row: _RowIdentity, market_id: MarketId, default_suffix: str 
             raise InvalidSymbolError(f"{row.symbol!r} is a remark")
         symbol = normalize_symbol(row.symbol, market_id, suffix)
         market_suffixes = MARKETS[market_id].suffixes
-        if is_doubtful and not market_suffixes and get_exchange(symbol) is US_EXCHANGE:
+        if has_foreign_marker and not market_suffixes and get_exchange(symbol) is US_EXCHANGE:
             raise AmbiguousExchangeError(f"{row.symbol!r} has no exchange")
     except AmbiguousExchangeError:
         if row.exchange:

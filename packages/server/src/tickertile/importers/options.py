@@ -37,7 +37,7 @@ class Unit(StrEnum):
     BILLIONS = "billions"
 
 
-class YieldUnit(StrEnum):
+class RatioUnit(StrEnum):
     PERCENT = "percent"
     FRACTION = "fraction"
 
@@ -63,7 +63,8 @@ class ImportOptions:
     date_order: DateOrder | None = None
     cap_unit: Unit | None = None
     average_volume_unit: Unit | None = None
-    yield_unit: YieldUnit | None = None
+    yield_unit: RatioUnit | None = None
+    change_unit: RatioUnit | None = None
     closes: CloseBasis | None = None
 
     def __post_init__(self) -> None:

@@ -64,7 +64,7 @@ def parse_prices(
                 adjusted_through=None if is_as_traded else adjusted_through,
             )
         )
-        all_splits += [Split(symbol=symbol, ex_date=s.date, ratio=s.ratio) for s in splits]
+        all_splits += [Split(symbol=symbol, ex_date=row.date, ratio=row.ratio) for row in splits]
     if not all_series:
         raise report.build_empty_error("a date and a close")
     first_date = min(series.dates[0] for series in all_series)

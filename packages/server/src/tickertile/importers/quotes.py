@@ -10,7 +10,7 @@ from tickertile.importers.numbers import read_numbers
 from tickertile.importers.options import ImportOptions
 from tickertile.importers.report import ImportReport
 from tickertile.importers.table import Table
-from tickertile.importers.units import Values, is_percent_column
+from tickertile.importers.units import Values, is_percent_column, read_change_pcts
 from tickertile.services.ingestion.batch import Quote
 
 CHANGE_COLUMNS = {
@@ -31,7 +31,7 @@ def read_changes(
 ) -> list[dict[TimeFrame, float]]:
     """Return each row's changes in percent, by time frame."""
     columns = {
-        time_frame: read_numbers(table, column, options, report)
+        time_frame: read_change_pcts(table, column, options, report)
         for time_frame, column in CHANGE_COLUMNS.items()
     }
     if Column.CHANGE_PERCENT not in table.cells:

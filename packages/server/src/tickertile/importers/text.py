@@ -4,14 +4,13 @@ import re
 import unicodedata
 
 _MISSING_MARKERS = frozenset({"", "-", "--", "–", "—", "n/a", "#n/a", "na", "nan", "null", "none"})
-_ESCAPE_SEQUENCE = re.compile(r"\x1b\[[0-9;]*m")
 _WHITESPACE_OR_CONTROL = re.compile(r"[\s\x00-\x1f\x7f\ufeff\u200b]+")
 _MAX_QUOTED_LENGTH = 60
 
 
 def clean_text(text: str) -> str:
     """Normalize `text` to NFKC, with single spaces and no control characters."""
-    normalized = unicodedata.normalize("NFKC", _ESCAPE_SEQUENCE.sub("", text))
+    normalized = unicodedata.normalize("NFKC", text)
     return _WHITESPACE_OR_CONTROL.sub(" ", normalized).strip()
 
 

@@ -6,7 +6,7 @@ from statistics import median
 from tickertile.importers.columns import Column
 from tickertile.importers.errors import ImportFileError
 from tickertile.importers.numbers import has_unit_cells, read_numbers
-from tickertile.importers.options import ImportOptions, Unit, YieldUnit
+from tickertile.importers.options import ImportOptions, RatioUnit, Unit
 from tickertile.importers.report import ImportReport
 from tickertile.importers.table import Table
 
@@ -25,6 +25,9 @@ _MIN_MARKET_CAP = 10_000_000
 _MAX_RELATIVE_VOLUME = 100
 # Yields that are all below this could be fractions: 0.02 for 2%.
 _MIN_PERCENT_YIELD = 0.25
+# So could the changes of at least this many securities, if their median size is below this.
+_MIN_CHANGE_COUNT = 10
+_MIN_PERCENT_CHANGE = 0.05
 
 
 def read_caps_and_average_volumes(
@@ -36,16 +39,16 @@ def read_caps_and_average_volumes(
         table, Column.AVERAGE_VOLUME, options.average_volume_unit, options, report
     )
     problems = []
-    is_cap_unclear = not has_cap_unit and _are_caps_too_small(caps, prices)
-    if is_cap_unclear:
+    is_cap_ambiguous = not has_cap_unit and _are_caps_too_small(caps, prices)
+    if is_cap_ambiguous:
         problems.append(
             f"{_describe_first_value(table, Column.MARKET_CAP, caps)} is too small for a market "
             "cap. Name its unit with --cap-unit (Finviz: --cap-unit millions)."
         )
     # A file that scales its caps without saying so may do the same to its average volumes.
-    scales_silently = is_cap_unclear or options.cap_unit not in (None, Unit.ONES)
-    is_average_suspect = (_get_median_ratio(volumes, averages) or 0) > _MAX_RELATIVE_VOLUME
-    if any(averages) and not has_average_unit and (scales_silently or is_average_suspect):
+    has_implicit_scale = is_cap_ambiguous or options.cap_unit not in (None, Unit.ONES)
+    is_average_too_small = (_get_median_ratio(volumes, averages) or 0) > _MAX_RELATIVE_VOLUME
+    if any(averages) and not has_average_unit and (has_implicit_scale or is_average_too_small):
         problems.append(
             f"{_describe_first_value(table, Column.AVERAGE_VOLUME, averages)} may not be in "
             "shares. Name its unit with --average-volume-unit "
@@ -64,16 +67,21 @@ def read_volumes(table: Table, options: ImportOptions, report: ImportReport) -> 
 def read_dividend_yields(table: Table, options: ImportOptions, report: ImportReport) -> Values:
     """Return the yields in percent."""
     column = Column.DIVIDEND_YIELD
-    multiplier = 100 if options.yield_unit is YieldUnit.FRACTION else 1
-    if is_percent_column(table, column):
-        return read_numbers(table, column, options, report)
-    yields = read_numbers(table, column, options, report, multiplier)
-    if not options.yield_unit and 0 < max(filter(None, yields), default=0) < _MIN_PERCENT_YIELD:
-        raise ImportFileError(
-            f"{_describe_first_value(table, column, yields)} is either a percentage or a "
-            "fraction. Settle it with --yield-unit percent or --yield-unit fraction."
-        )
+    yields, has_unit = _read_percentages(table, column, options.yield_unit, options, report)
+    if not has_unit and 0 < max(filter(None, yields), default=0) < _MIN_PERCENT_YIELD:
+        raise _build_fraction_error(table, column, yields, "--yield-unit")
     return yields
+
+
+def read_change_pcts(
+    table: Table, column: Column, options: ImportOptions, report: ImportReport
+) -> Values:
+    """Return the price changes of `column` in percent."""
+    changes, has_unit = _read_percentages(table, column, options.change_unit, options, report)
+    sizes = [abs(change) for change in changes if change]
+    if not has_unit and len(sizes) >= _MIN_CHANGE_COUNT and median(sizes) < _MIN_PERCENT_CHANGE:
+        raise _build_fraction_error(table, column, changes, "--change-unit")
+    return changes
 
 
 def read_range_bounds(
@@ -104,6 +112,29 @@ def _read_scaled(
     values = read_numbers(table, column, options, report, multiplier or 1)
     values = [value and round(value, 2) for value in values]
     return values, bool(multiplier or (header and has_unit_cells(table, column)))
+
+
+def _read_percentages(
+    table: Table,
+    column: Column,
+    unit: RatioUnit | None,
+    options: ImportOptions,
+    report: ImportReport,
+) -> tuple[Values, bool]:
+    """Return the values in percent, and whether the option, header or cells state their unit."""
+    if is_percent_column(table, column):
+        return read_numbers(table, column, options, report), True
+    multiplier = 100 if unit is RatioUnit.FRACTION else 1
+    return read_numbers(table, column, options, report, multiplier), unit is not None
+
+
+def _build_fraction_error(
+    table: Table, column: Column, values: Values, option_name: str
+) -> ImportFileError:
+    return ImportFileError(
+        f"{_describe_first_value(table, column, values)} is either a percentage or a fraction. "
+        f"Settle it with {option_name} percent or {option_name} fraction."
+    )
 
 
 def _are_caps_too_small(caps: Values, prices: Values) -> bool:

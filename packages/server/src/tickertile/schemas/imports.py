@@ -8,8 +8,8 @@ from tickertile.importers.options import (
     DateOrder,
     DecimalSeparator,
     ImportKind,
+    RatioUnit,
     Unit,
-    YieldUnit,
 )
 from tickertile.schemas.base import ApiModel
 
@@ -33,7 +33,8 @@ class ImportParameters(ApiModel):
     date_order: DateOrder | None = None
     cap_unit: Unit | None = None
     average_volume_unit: Unit | None = None
-    yield_unit: YieldUnit | None = None
+    yield_unit: RatioUnit | None = None
+    change_unit: RatioUnit | None = None
     closes: CloseBasis | None = None
 
 
