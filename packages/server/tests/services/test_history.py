@@ -34,6 +34,15 @@ def test_import_counts_closes_before_the_series_as_skipped(session: Session) -> 
     assert (result.changed_count, result.skipped_count) == (0, 1)
 
 
+def test_import_skips_the_level_of_an_open_session(session: Session) -> None:
+    noon_in_new_york = dt.datetime(2027, 1, 5, 17, tzinfo=dt.UTC)
+    closes = create_closes({"2027-01-04": 7300, "2027-01-05": 7400})
+
+    result = import_index_closes(session, closes, noon_in_new_york)
+
+    assert result.last_date == dt.date(2027, 1, 4)
+
+
 def test_import_names_the_month_that_hides_later_closes(session: Session) -> None:
     closes = create_closes({"2027-01-29": 7300, "2027-03-01": 7400})
 

@@ -9,6 +9,7 @@ from functools import cache
 
 from sqlalchemy.orm import Session
 
+from tickertile.domain.exchanges import US_EXCHANGE
 from tickertile.domain.markets import MarketId, get_index_symbol
 from tickertile.errors import InvalidInputError
 from tickertile.history.bundle import read_bundle
@@ -26,6 +27,7 @@ from tickertile.repositories.history import (
     list_history_closes,
     save_history_closes,
 )
+from tickertile.repositories.trading_sessions import load_calendar
 from tickertile.repositories.versions import increment_data_version
 
 logger = logging.getLogger(__name__)
@@ -36,7 +38,7 @@ class HistoryImportResult:
     changed_count: int
     """Closes that are new or that replace a different value."""
     skipped_count: int
-    """Closes before December 1925, repeated dates, and averages of months with daily closes."""
+    """Closes before December 1925 or of an open session, repeats, and superseded averages."""
     last_date: dt.date
     """The date on which the served history now ends."""
     gap_month: str | None
@@ -50,7 +52,7 @@ def import_index_closes(
     _validate_closes(closes, now.date())
     data_version = increment_data_version(session)
     stored = list_history_closes(session)
-    series = merge_closes(_load_bundled_closes(), stored, closes)
+    series = merge_closes(_load_bundled_closes(), stored, _drop_open_session(session, closes, now))
     if step := find_implausible_step(series):
         raise InvalidInputError(
             "These are not S&P 500 closes: the series would move from "
@@ -99,6 +101,16 @@ def _validate_closes(closes: Sequence[IndexClose], today: dt.date) -> None:
             raise InvalidInputError(f"The close on {close.date} is {close.close}, not above 0.")
         if close.date > today:
             raise InvalidInputError(f"The close on {close.date} is in the future.")
+
+
+def _drop_open_session(
+    session: Session, closes: Sequence[IndexClose], now: dt.datetime
+) -> list[IndexClose]:
+    """A download during trading hours ends with the current level, which is not a close."""
+    latest = load_calendar(session, now).get_latest_session(US_EXCHANGE, now)
+    return [
+        close for close in closes if close.date != latest.trading_date or latest.closes_at <= now
+    ]
 
 
 @cache
