@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
 
+from tickertile.domain.currencies import to_major_unit
 from tickertile.domain.exchanges import Exchange
 from tickertile.domain.markets import MarketId
 
@@ -49,13 +50,8 @@ class Security:
 
     @property
     def average_volume(self) -> int:
-        share_count = self.market_cap / to_cap_currency(self.price, self.exchange)
+        share_count = self.market_cap / to_major_unit(self.price, self.exchange.currency)
         return max(round(share_count * self.daily_turnover), 100)
-
-
-def to_cap_currency(price: float, exchange: Exchange) -> float:
-    """Convert pence to pounds. Any other price is already in the currency of its market cap."""
-    return price / 100 if exchange.currency == "GBp" else price
 
 
 def group_by_exchange(securities: Iterable[Security]) -> dict[Exchange, list[Security]]:

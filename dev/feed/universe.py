@@ -18,7 +18,8 @@ from feed.catalog import (
     StockRow,
 )
 from feed.long_tail import generate_long_tail
-from feed.security import Fundamentals, Security, to_cap_currency
+from feed.security import Fundamentals, Security
+from tickertile.domain.currencies import get_major_currency, to_major_unit
 from tickertile.domain.exchanges import US_EXCHANGE, get_exchange
 from tickertile.domain.markets import MarketId
 
@@ -41,9 +42,9 @@ def _build_stock(row: StockRow, is_invented: bool) -> Security:
     industry = INDUSTRIES[row.industry]
     exchange = get_exchange(row.symbol)
     # 0 at a cap of one billion dollars, 3 at one trillion.
-    size = math.log10(row.cap_billions / UNITS_PER_USD[exchange.currency.upper()])
+    size = math.log10(row.cap_billions / UNITS_PER_USD[get_major_currency(exchange.currency)])
     profile = PROFILES.get(row.symbol) or _draw_profile(random, row, industry, size, is_invented)
-    price = to_cap_currency(row.price, exchange)
+    price = to_major_unit(row.price, exchange.currency)
     beta = round(industry.beta * random.lognormvariate(0, 0.15), 2)
     return Security(
         symbol=row.symbol,

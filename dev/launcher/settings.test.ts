@@ -17,6 +17,18 @@ describe('readDatabaseUrl', () => {
     );
   });
 
+  it('keeps the feed out of the database of imported files', () => {
+    const environment = { DATABASE_URL: 'postgresql://db/stocks_no_feed' };
+
+    expect(readDatabaseUrl(environment, true)).toBe('postgresql://db/stocks');
+  });
+
+  it('reopens the database of imported files when the address already names it', () => {
+    const environment = { DATABASE_URL: 'postgresql://db/stocks_no_feed' };
+
+    expect(readDatabaseUrl(environment, false)).toBe('postgresql://db/stocks_no_feed');
+  });
+
   it('refuses an address of another kind', () => {
     expect(() => readDatabaseUrl({ DATABASE_URL: 'localhost:5432' }, true)).toThrow('DATABASE_URL');
   });

@@ -27,6 +27,8 @@ export function readDatabaseUrl(environment: Environment, hasFeed: boolean): str
   }
   const url = new URL(text);
   const name = url.pathname.slice(1) || DEFAULT_DATABASE_NAME;
-  url.pathname = `/${name}${hasFeed ? '' : NO_FEED_DATABASE_SUFFIX}`;
+  // A shell that has run an import still has the suffixed name in DATABASE_URL.
+  const baseName = name.replace(new RegExp(`${NO_FEED_DATABASE_SUFFIX}$`), '');
+  url.pathname = `/${baseName}${hasFeed ? '' : NO_FEED_DATABASE_SUFFIX}`;
   return url.toString();
 }
