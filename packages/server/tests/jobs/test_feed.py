@@ -78,6 +78,23 @@ def test_malformed_row_does_not_hold_back_the_others(
     assert get_snapshot(client, "BRK.B")["price"] == 520
 
 
+def test_member_with_a_malformed_field_stays_in_its_market(
+    jobs: FeedJobs, feed_server: FakeFeedServer, client: TestClient, clock: FixedClock
+) -> None:
+    listing = {"symbol": "BRK.B", "marketCap": "N/A", "beta": 0.8, "quote": {"price": None}}
+    feed_server.replies["/listings"] = {"listings": [listing]}
+    clock.now += timedelta(hours=2)
+    jobs.sync_catalog()
+
+    row = get_snapshot(client, "BRK.B")
+
+    assert (row["marketIds"], row["marketCap"], row["beta"]) == (["sp500"], 1e12, 0.8)
+
+
+def test_splits_are_requested_as_far_back_as_the_closes(feed_server: FakeFeedServer) -> None:
+    assert feed_server.list_queries("/splits")[-1] == {"since": "2015-11-17"}
+
+
 def test_catalog_is_requested_again_only_when_due(
     jobs: FeedJobs, feed_server: FakeFeedServer, clock: FixedClock
 ) -> None:
@@ -88,7 +105,8 @@ def test_catalog_is_requested_again_only_when_due(
     assert len(feed_server.list_queries("/listings")) == 2
     assert feed_server.list_queries("/closes") == [
         {"symbols": "^SP500,BRK.B", "since": "2015-11-17"},
-        {"symbols": "^SP500,BRK.B", "since": "2026-02-25"},
+        {"symbols": "^SP500", "since": "2015-11-18"},  # The feed sent none of its closes.
+        {"symbols": "BRK.B", "since": "2026-02-25"},
     ]
 
 
@@ -101,6 +119,7 @@ def test_catalog_is_requested_again_only_when_due(
         ("/quotes", httpx.Response(200, text='{"isSimulated": false, "quo'), "malformed"),
         ("/quotes", {"cursor": "first", "quotes": []}, "no quotes"),
         ("/quotes", {"cursor": "first", "quotes": [{"last": 1}]}, "all 1 rows"),
+        ("/quotes", {"cursor": "first", "quotes": [make_feed_quote("BRK.B", 0)]}, "no valid quote"),
         ("/splits", {"splits": [SPLIT | {"ratio": "10:1"}]}, "splits.0.ratio"),
         ("/splits", {"splits": [], "isSimulated": True}, "isSimulated"),
         ("/exchange-rates", httpx.Response(404), "status 404"),

@@ -10,8 +10,11 @@ from pydantic import (
     ConfigDict,
     Field,
     OnErrorOmit,
+    ValidationError,
+    ValidationInfo,
     ValidatorFunctionWrapHandler,
     WrapValidator,
+    field_validator,
     model_validator,
 )
 
@@ -66,7 +69,7 @@ class FeedQuote(FeedPrice):
 
 class FeedListing(FeedModel):
     symbol: Symbol
-    name: str
+    name: str | None = None
     short_name: str | None = None
     local_name: str | None = None
     exchange: str | None = None
@@ -85,6 +88,19 @@ class FeedListing(FeedModel):
     low52: float | None = None
     avg_volume30: float | None = None
     quote: FeedPrice | None = None
+
+    @field_validator("*", mode="wrap")
+    @classmethod
+    def discard_malformed_field(
+        cls, value: object, validate: ValidatorFunctionWrapHandler, info: ValidationInfo
+    ) -> object:
+        """Keep the row, because a member whose row is dropped leaves its market."""
+        try:
+            return validate(value)
+        except ValidationError:
+            if info.field_name == "symbol":
+                raise
+            return None
 
 
 class FeedSplit(FeedModel):

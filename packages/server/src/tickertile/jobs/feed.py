@@ -77,16 +77,18 @@ class FeedJobs:
     def _plan_close_batches(self, market_ids: list[MarketId]) -> Iterator[tuple[list[str], date]]:
         """Yield the symbols not requested today, with their start dates, small markets first."""
         with self.database.begin() as session:
-            members, sync_dates = load_members(session), tasks.load_close_sync_dates(session)
+            members, syncs = load_members(session), tasks.load_close_syncs(session)
         today = self.clock().date()
         symbols_by_start: dict[date, list[str]] = defaultdict(list)
         for market_id in sorted(members.keys() & market_ids, key=lambda key: len(members[key])):
             for symbol in (get_index_symbol(market_id), *members[market_id]):
-                synced_on = sync_dates.get(symbol)
-                if synced_on != today:
-                    start = synced_on - feed_sync.OVERLAP if synced_on else today - CLOSES_HISTORY
+                requested_on, received_on = syncs.get(symbol, (None, None))
+                if requested_on != today:
+                    start = (
+                        received_on - feed_sync.OVERLAP if received_on else today - CLOSES_HISTORY
+                    )
                     symbols_by_start[start].append(symbol)
-                    sync_dates[symbol] = today
+                    syncs[symbol] = (today, received_on)
         for start, symbols in symbols_by_start.items():
             for offset in range(0, len(symbols), CLOSES_BATCH_SIZE):
                 yield symbols[offset : offset + CLOSES_BATCH_SIZE], start

@@ -17,9 +17,10 @@ class TaskRow(Base):
 
 
 class CloseSyncRow(Base):
-    """The day on which a symbol's closes were last requested from the feed."""
+    """When the feed was last asked for a symbol's closes, and when it last supplied any."""
 
     __tablename__ = "close_syncs"
 
     symbol: Mapped[SymbolKey]
-    synced_on: Mapped[date]
+    requested_on: Mapped[date]
+    received_on: Mapped[date | None]

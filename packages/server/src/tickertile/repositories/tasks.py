@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from datetime import date, datetime
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -29,14 +29,19 @@ def delete_tasks(session: Session, names: Iterable[str]) -> None:
     session.execute(delete(TaskRow).where(is_any_of(TaskRow.name, names)))
 
 
-def load_close_sync_dates(session: Session) -> dict[str, date]:
-    rows = session.execute(select(CloseSyncRow.symbol, CloseSyncRow.synced_on))
-    return {row.symbol: row.synced_on for row in rows}
+def load_close_syncs(session: Session) -> dict[str, tuple[date, date | None]]:
+    """Return when each symbol's closes were last requested, and last received."""
+    statement = select(CloseSyncRow.symbol, CloseSyncRow.requested_on, CloseSyncRow.received_on)
+    return {row.symbol: (row.requested_on, row.received_on) for row in session.execute(statement)}
 
 
-def save_close_sync_date(session: Session, symbols: Iterable[str], synced_on: date) -> None:
-    rows = ((symbol, synced_on) for symbol in symbols)
-    upsert_rows(session, CloseSyncRow, ("symbol", "synced_on"), rows)
+def save_close_syncs(
+    session: Session, requested_symbols: Iterable[str], received_symbols: Iterable[str], day: date
+) -> None:
+    rows = ((symbol, day) for symbol in requested_symbols)
+    upsert_rows(session, CloseSyncRow, ("symbol", "requested_on"), rows)
+    is_received = is_any_of(CloseSyncRow.symbol, received_symbols)
+    session.execute(update(CloseSyncRow).where(is_received).values(received_on=day))
 
 
 def _save_task(session: Session, name: str, values: dict[str, object]) -> None:

@@ -1,7 +1,6 @@
 """The steps that copy the feed into the database. Each is one transaction, safe to repeat."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 from datetime import date, datetime, timedelta
 
 from sqlalchemy.orm import Session
@@ -22,7 +21,8 @@ from tickertile.services.ingestion.batch import (
     Quote,
     Split,
 )
-from tickertile.services.ingestion.report import IngestionReport
+from tickertile.services.ingestion.report import SIMULATED_OVER_REAL, IngestionReport
+from tickertile.services.ingestion.validation import find_quote_problem
 
 FEED_TASK_PREFIX = "feed:"
 QUOTES_TASK = "feed:quotes"
@@ -66,6 +66,8 @@ def sync_listings(
         quotes.append(_to_quote(get_index_symbol(market_id), document.index))
     batch = Batch(
         as_of=now,
+        is_simulated=document.is_simulated,
+        splits=_fetch_splits(feed, document, _get_split_start(session, now)),
         listings=[_to_listing(row) for row in document.listings],
         membership=Membership(
             market_id=market_id, symbols=[row.symbol for row in document.listings]
@@ -73,7 +75,7 @@ def sync_listings(
         quotes=quotes,
         confirmed_market_ids=[market_id],
     )
-    report = _ingest_with_splits(session, feed, document, batch, _get_split_start(session, now))
+    report = ingest_batch(session, batch, now)
     tasks.record_success(session, get_listings_task(market_id), now)
     return report
 
@@ -91,10 +93,19 @@ def sync_closes(
         )
         for row in document.series
     ]
-    split_start = min(document.adjusted_through or since, _get_split_start(session, now))
-    batch = Batch(as_of=now, close_series=all_series)
-    report = _ingest_with_splits(session, feed, document, batch, split_start)
-    tasks.save_close_sync_date(session, symbols, now.date())
+    # Stored closes from a file can predate a split that the feed's closes already reflect.
+    split_start = min(document.adjusted_through or since, since)
+    splits = [
+        split for split in _fetch_splits(feed, document, split_start) if split.symbol in symbols
+    ]
+    batch = Batch(
+        as_of=now, is_simulated=document.is_simulated, close_series=all_series, splits=splits
+    )
+    report = ingest_batch(session, batch, now)
+    received_symbols = {series.symbol for series in all_series if series.dates}.difference(
+        row.key for row in report.skipped_rows if row.reason == SIMULATED_OVER_REAL
+    )
+    tasks.save_close_syncs(session, symbols, received_symbols, now.date())
     tasks.record_success(session, CLOSES_TASK, now)
     return report
 
@@ -106,15 +117,20 @@ def sync_quotes(session: Session, feed: Feed, now: datetime) -> IngestionReport:
     document = feed.fetch_quotes(cursor)
     if cursor is None and not document.quotes:
         raise FeedError("GET /quotes returned no quotes")
+    quotes = [_to_quote(row.symbol, row) for row in document.quotes]
+    if quotes and all(find_quote_problem(quote, now) for quote in quotes):
+        raise FeedError(f"GET /quotes has no valid quote: {find_quote_problem(quotes[0], now)}")
     rates = feed.fetch_exchange_rates()
     _require_same_origin(document, rates)
     batch = Batch(
         as_of=now,
-        quotes=[_to_quote(row.symbol, row) for row in document.quotes],
+        is_simulated=document.is_simulated,
+        splits=_fetch_splits(feed, document, _get_split_start(session, now)),
+        quotes=quotes,
         units_per_usd=rates.units_per_usd,
         confirmed_market_ids=market_ids,
     )
-    report = _ingest_with_splits(session, feed, document, batch, _get_split_start(session, now))
+    report = ingest_batch(session, batch, now)
     tasks.record_success(session, QUOTES_TASK, now, document.cursor)
     return report
 
@@ -125,15 +141,11 @@ def _get_split_start(session: Session, now: datetime) -> date:
     return ((task and task.succeeded_at) or now).date() - OVERLAP
 
 
-def _ingest_with_splits(
-    session: Session, feed: Feed, document: FeedDocument, batch: Batch, split_start: date
-) -> IngestionReport:
-    """Ingest `batch` with the splits, fetched after its prices so that none of theirs is missed."""
-    splits_document = feed.fetch_splits(split_start)
-    _require_same_origin(document, splits_document)
-    splits = [Split(**dict(row)) for row in splits_document.splits]
-    batch = replace(batch, is_simulated=document.is_simulated, splits=splits)
-    return ingest_batch(session, batch, batch.as_of)
+def _fetch_splits(feed: Feed, prices: FeedDocument, since: date) -> list[Split]:
+    """Fetch the splits. Doing so after `prices` means that none that they reflect is missed."""
+    document = feed.fetch_splits(since)
+    _require_same_origin(prices, document)
+    return [Split(**dict(row)) for row in document.splits]
 
 
 def _require_same_origin(first: FeedDocument, second: FeedDocument) -> None:

@@ -14,7 +14,7 @@ from tickertile.repositories.quotes import StoredQuote, load_stored_quotes
 from tickertile.schemas.markets import PriceSeries
 from tickertile.services.intraday import IntradayCache
 from tickertile.services.market_data.market_data import MarketData
-from tickertile.services.market_data.securities import find_baseline
+from tickertile.services.market_data.securities import TIME_FRAMES, list_baselines
 
 MAX_POINT_COUNT = 300
 _INTRADAY_DAY_COUNTS = {TimeFrame.ONE_DAY: 1, TimeFrame.ONE_WEEK: 5}
@@ -66,7 +66,7 @@ class _Chart:
         self._time_frame = time_frame
         self._calendar = calendar
         self._exchange = get_exchange(quote.symbol)
-        self._baseline = find_baseline(quote, time_frame)
+        self._baseline = list_baselines(quote)[TIME_FRAMES.index(time_frame)]
         previous_date = calendar.get_previous_trading_date(self._exchange, quote.trading_date)
         self.start_date = get_frame_start(time_frame, quote.trading_date, previous_date)
 

@@ -85,3 +85,12 @@ def test_simulated_closes_are_never_listed_as_real(ingest: Ingest, session: Sess
 
     closes = list_real_closes(session, "^SP500", LAST_WEEK.date().replace(day=1))
     assert [price for _, price in closes] == [6000]
+
+
+def test_new_currency_deletes_the_closes_in_the_old_one(ingest: Ingest, client: TestClient) -> None:
+    ingest(**make_market("A.L"), close_series=[make_closes("A.L", {"2026-02-25": 3000})])
+    ingest(listings=[Listing(symbol="A.L", currency="USD")], quotes=[make_quote("A.L", 40)])
+
+    row = get_snapshot(client, "A.L", "1W")
+
+    assert (row["currency"], row["price"], row["changePct"]) == ("USD", 40, None)

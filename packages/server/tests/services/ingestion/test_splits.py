@@ -53,6 +53,14 @@ class TestAfterCloseAt1000:
 
         assert get_snapshot(client, "A")["changePct"] == 2
 
+    def test_split_that_two_sources_date_differently_is_applied_once(
+        self, ingest: Ingest, client: TestClient
+    ) -> None:
+        ingest(splits=[TEN_FOR_ONE, Split(symbol="A", ex_date=date(2026, 3, 3), ratio=10)])
+        ingest(quotes=[make_quote("A", 102)])
+
+        assert get_snapshot(client, "A", "1W")["changePct"] == 20
+
     def test_split_that_arrives_after_the_new_price_corrects_the_change(
         self, ingest: Ingest, client: TestClient
     ) -> None:

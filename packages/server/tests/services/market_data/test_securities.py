@@ -112,6 +112,19 @@ def test_range_comes_from_a_year_of_closes_and_includes_the_price(
     assert (row["low52"], row["high52"]) == (101, 150)
 
 
+def test_later_closes_widen_a_reported_range(ingest: Ingest, client: TestClient) -> None:
+    closes = make_closes("A", {f"2026-01-{day:02}": 120 + day for day in range(1, 31)})
+    ingest(
+        listings=[Listing(symbol="A", high52=110, low52=90)],
+        close_series=[closes],
+        quotes=[make_quote("A", 120)],
+    )
+
+    row = get_snapshot(client, "A")
+
+    assert (row["low52"], row["high52"]) == (90, 150)
+
+
 def test_previous_close_alone_gives_no_range(ingest: Ingest, client: TestClient) -> None:
     ingest(**make_market("A"), quotes=[make_quote("A", 101, previous_close=100)])
 

@@ -1,7 +1,7 @@
 import pytest
 from fastapi.testclient import TestClient
 
-from tests.helpers import Ingest, get_field_by_symbol, make_market, make_quote
+from tests.helpers import Ingest, get_field_by_symbol, get_snapshot, make_market, make_quote
 from tickertile.domain.markets import MarketId
 from tickertile.services.ingestion.batch import Listing
 
@@ -62,3 +62,10 @@ def test_funds_of_one_trust_are_unchanged(ingest: Ingest, client: TestClient) ->
     ingest(**make_market(*funds, market_id=MarketId.ETF_ALL))
 
     assert get_field_by_symbol(client, "marketCap", "etf-all") == {"A": 1000, "B": 1000}
+
+
+def test_former_symbol_of_a_company_is_no_share_class(ingest: Ingest, client: TestClient) -> None:
+    ingest(**make_market(CLASS_A, "C"))
+    ingest(**make_market(CLASS_B, "C"))
+
+    assert get_snapshot(client, "B")["marketCap"] == 990

@@ -109,7 +109,8 @@ def upgrade() -> None:
     op.create_table(
         "close_syncs",
         sa.Column("symbol", SYMBOL, primary_key=True),
-        sa.Column("synced_on", sa.Date, nullable=False),
+        sa.Column("requested_on", sa.Date, nullable=False),
+        sa.Column("received_on", sa.Date),
     )
 
 

@@ -51,8 +51,8 @@ class Quote:
     as_of: datetime | date  # A date stands for that day's close on the security's exchange.
     previous_close: float | None = None
     volume: float | None = None
-    # The source's own changes in percent. 1D implies `previous_close`; the other frames are
-    # used where no stored close gives a baseline.
+    # The source's own changes in percent. They win over stored closes, and 1D implies
+    # `previous_close`.
     change_pcts: Mapping[TimeFrame, float] = field(default_factory=dict)
 
 

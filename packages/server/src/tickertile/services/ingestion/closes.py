@@ -1,11 +1,15 @@
+import heapq
 from collections.abc import Iterator
-from datetime import date
+from datetime import date, timedelta
 
 from tickertile.domain.exchanges import get_exchange
 from tickertile.repositories.closes import CloseRecord, save_closes
 from tickertile.services.ingestion.batch import Batch, CloseSeries, Quote
 from tickertile.services.ingestion.context import IngestionContext
 from tickertile.services.ingestion.validation import EARLIEST_DATE, MAX_AMOUNT, MIN_AMOUNT
+
+# From the Thursday before Easter to the Tuesday after it.
+LONGEST_WEEKEND = timedelta(days=5)
 
 
 def ingest_closes(context: IngestionContext, batch: Batch) -> list[Quote]:
@@ -18,15 +22,28 @@ def ingest_closes(context: IngestionContext, batch: Batch) -> list[Quote]:
             if not closes:
                 continue
             yield from closes.values()
-            _, last_date, _, last_price = closes[max(closes)]
-            traded_price = last_price * context.get_split_factor(symbol, last_date)
-            closing_quotes.append(Quote(symbol=symbol, price=traded_price, as_of=last_date))
+            closing_quotes.append(_build_closing_quote(context, symbol, closes))
             context.symbols_with_outdated_baselines.add(symbol)
 
     context.report.close_count = save_closes(
         context.session, iterate_closes(), keeps_newer=batch.keeps_newer_closes
     )
     return closing_quotes
+
+
+def _build_closing_quote(
+    context: IngestionContext, symbol: str, closes: dict[date, CloseRecord]
+) -> Quote:
+    """Return the last close as it was traded."""
+    last_date, *earlier_dates = heapq.nlargest(2, closes)
+    split_factor = context.get_split_factor(symbol, last_date)
+    previous_date = context.calendar.get_previous_trading_date(get_exchange(symbol), last_date)
+    previous_close = None
+    # A short gap before the last close is a holiday that the stored calendar does not reach.
+    if earlier_dates and last_date - LONGEST_WEEKEND <= earlier_dates[0] < previous_date:
+        previous_close = closes[earlier_dates[0]][-1] * split_factor
+    price = closes[last_date][-1] * split_factor
+    return Quote(symbol=symbol, price=price, previous_close=previous_close, as_of=last_date)
 
 
 def _read_closes(context: IngestionContext, series: CloseSeries) -> dict[date, CloseRecord]:

@@ -2,6 +2,7 @@
 
 A change between a simulated and a real price would be false, so each security's numbers have one
 origin. Real numbers delete simulated ones; simulated numbers never replace real ones.
+Numbers in a new currency delete those in the old one, for the same reason.
 """
 
 from collections.abc import Sequence
@@ -9,11 +10,13 @@ from dataclasses import replace
 from operator import attrgetter
 from typing import TypeVar
 
+from tickertile.domain.exchanges import get_exchange
 from tickertile.domain.markets import MARKET_IDS_BY_INDEX_SYMBOL
 from tickertile.repositories import securities
 from tickertile.services.ingestion.batch import Batch, CloseSeries, Listing, Quote, Split
 from tickertile.services.ingestion.context import IngestionContext
 from tickertile.services.ingestion.report import SIMULATED_OVER_REAL, UNKNOWN_SYMBOL, RowKind
+from tickertile.services.ingestion.validation import keep_currency
 
 Row = TypeVar("Row", Listing, Quote, CloseSeries, Split)
 
@@ -47,10 +50,11 @@ def claim_securities(context: IngestionContext, batch: Batch) -> Batch:
         for symbol, is_simulated in origins.items()
         if not (batch.is_simulated and is_simulated is False)
     }
+    redenominated_symbols = _find_currency_changes(context, batch)
     if claimed_symbols := [
         symbol
         for symbol in priced_symbols & writable_symbols
-        if origins[symbol] != batch.is_simulated
+        if origins[symbol] != batch.is_simulated or symbol in redenominated_symbols
     ]:
         securities.reset_securities(context.session, claimed_symbols, batch.is_simulated)
         context.has_changed_catalog = True
@@ -69,3 +73,15 @@ def claim_securities(context: IngestionContext, batch: Batch) -> Batch:
         close_series=keep_writable("close", [row for row in batch.close_series if row.dates]),
         splits=keep_writable("split", batch.splits),
     )
+
+
+def _find_currency_changes(context: IngestionContext, batch: Batch) -> set[str]:
+    currencies = {row.symbol: row.currency for row in batch.listings if keep_currency(row.currency)}
+    if batch.fills_gaps_only or not currencies:
+        return set()
+    return {
+        symbol
+        for symbol, stored in securities.load_listings(context.session, currencies).items()
+        if currencies[symbol] != (stored.currency or get_exchange(symbol).currency)
+        and batch.as_of >= (stored.profile_as_of or batch.as_of)
+    }

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
-from datetime import datetime, time
+from datetime import date, datetime, time, timedelta
+from math import isclose
 
 from tickertile.domain.exchanges import get_exchange
 from tickertile.domain.price_changes import AppliedSplit
@@ -7,13 +8,16 @@ from tickertile.repositories.splits import apply_split
 from tickertile.services.ingestion.batch import Split
 from tickertile.services.ingestion.context import IngestionContext
 
+# Sources can disagree on the date of one split by this much.
+EX_DATE_TOLERANCE = timedelta(days=7)
+
 
 def ingest_splits(context: IngestionContext, splits: Sequence[Split]) -> list[AppliedSplit]:
     """Apply the splits that are not yet recorded, and return them."""
     applied_splits = []
     for split in splits:
         known_ratios = context.split_ratios.setdefault(split.symbol, {})
-        if split.ex_date in known_ratios:
+        if _is_known(split, known_ratios):
             continue
         known_ratios[split.ex_date] = split.ratio
         starts_at = datetime.combine(split.ex_date, time.min, get_exchange(split.symbol).time_zone)
@@ -26,3 +30,11 @@ def ingest_splits(context: IngestionContext, splits: Sequence[Split]) -> list[Ap
         context.has_changed_catalog = True
     context.report.split_count = len(applied_splits)
     return applied_splits
+
+
+def _is_known(split: Split, known_ratios: dict[date, float]) -> bool:
+    return split.ex_date in known_ratios or any(
+        abs(split.ex_date - ex_date) <= EX_DATE_TOLERANCE
+        and isclose(split.ratio, ratio, rel_tol=0.02)
+        for ex_date, ratio in known_ratios.items()
+    )

@@ -65,21 +65,21 @@ def drop_invalid_rows(context: IngestionContext, batch: Batch) -> Batch:
     )
 
 
-def _check_quote(context: IngestionContext, quote: Quote) -> bool:
+def find_quote_problem(quote: Quote, now: datetime) -> str | None:
+    """Return why `quote` cannot be right, or None."""
     if keep_positive(quote.price) is None:
-        reason = f"price {quote.price} is not a positive finite number"
-    elif not _is_in_range(context, quote):
-        reason = f"time {quote.as_of.isoformat()} is out of range"
-    else:
-        return True
-    context.report.skip_row("quote", quote.symbol, reason)
-    return False
-
-
-def _is_in_range(context: IngestionContext, quote: Quote) -> bool:
+        return f"price {quote.price} is not a positive finite number"
     if isinstance(quote.as_of, datetime):
-        return _EARLIEST_TIME <= quote.as_of <= context.now + MAX_CLOCK_SKEW
-    return EARLIEST_DATE <= quote.as_of <= get_exchange(quote.symbol).get_local_date(context.now)
+        is_in_range = _EARLIEST_TIME <= quote.as_of <= now + MAX_CLOCK_SKEW
+    else:
+        is_in_range = EARLIEST_DATE <= quote.as_of <= get_exchange(quote.symbol).get_local_date(now)
+    return None if is_in_range else f"time {quote.as_of.isoformat()} is out of range"
+
+
+def _check_quote(context: IngestionContext, quote: Quote) -> bool:
+    if problem := find_quote_problem(quote, context.now):
+        context.report.skip_row("quote", quote.symbol, problem)
+    return problem is None
 
 
 def _check_split(context: IngestionContext, split: Split) -> bool:

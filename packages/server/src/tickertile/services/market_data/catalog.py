@@ -69,7 +69,8 @@ def build_catalog(
             profile.listing.market_cap_price,
         )
         for profile in profiles.values()
-        if profile.listing.market_cap and not _is_fund(profile)
+        # A former member can be the old symbol of a renamed company.
+        if profile.listing.market_cap and profile.market_ids and not _is_fund(profile)
     )
     rosters = {
         market_id: _build_roster(

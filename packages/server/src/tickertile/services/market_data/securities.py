@@ -59,30 +59,24 @@ class Security:
 def build_security(profile: Profile, quote: StoredQuote | None) -> Security:
     if quote is None:
         return Security(profile, None, dict.fromkeys(TIME_FRAMES))
-    reported_changes = quote.reported_change_pcts or _NO_VALUES
     changes = {
-        frame: round_change(100 * (quote.price / baseline - 1)) if baseline else reported_change
-        for frame, baseline, reported_change in zip(
-            TIME_FRAMES, _list_baselines(quote), reported_changes, strict=True
-        )
+        frame: round_change(100 * (quote.price / baseline - 1)) if baseline else None
+        for frame, baseline in zip(TIME_FRAMES, list_baselines(quote), strict=True)
     }
     return Security(profile, quote, changes)
 
 
-def find_baseline(quote: StoredQuote, time_frame: TimeFrame) -> float | None:
-    """Return the frame's baseline close, else the one that its reported change implies."""
-    index = TIME_FRAMES.index(time_frame)
-    reported_change = (quote.reported_change_pcts or _NO_VALUES)[index]
-    implied_baseline = (
-        None if reported_change is None else quote.price / (1 + reported_change / 100)
-    )
-    return _list_baselines(quote)[index] or implied_baseline
+def list_baselines(quote: StoredQuote) -> list[float | None]:
+    """Return the price that each time frame is measured from, in the order of `TimeFrame`.
 
-
-def _list_baselines(quote: StoredQuote) -> list[float | None]:
-    """Return the close that each time frame is measured from, in the order of `TimeFrame`."""
+    What the source reported with the quote wins over a stored close, which can be days early.
+    """
     previous_close, *other_baselines = quote.baselines or _NO_VALUES
-    return [quote.previous_close or previous_close, *other_baselines]
+    baselines = [quote.previous_close or previous_close, *other_baselines]
+    for index, change in enumerate(quote.reported_change_pcts or ()):
+        if change is not None:
+            baselines[index] = quote.price / (1 + change / 100)
+    return baselines
 
 
 def round_change(change_pct: float) -> float:
@@ -153,10 +147,10 @@ def _round_amount(amount: float | None) -> float | None:
 
 
 def _get_price_range(security: Security) -> tuple[float | None, float | None]:
-    """Return the reported 52-week range, else that of the closes, widened to the price."""
+    """Return the widest of the reported 52-week range and that of the closes, with the price."""
     listing, quote = security.profile.listing, security.quote
     if quote is None:
         return listing.high52, listing.low52
-    high = listing.high52 or quote.highest_close
-    low = listing.low52 or quote.lowest_close
-    return high and max(high, quote.price), low and min(low, quote.price)
+    highs = [high for high in (listing.high52, quote.highest_close) if high]
+    lows = [low for low in (listing.low52, quote.lowest_close) if low]
+    return max(quote.price, *highs) if highs else None, min(quote.price, *lows) if lows else None
