@@ -36,12 +36,12 @@ export function readTileColor(name: string): string {
   return readMapPixels().getColor(x + FILL_OFFSET, y + height - FILL_OFFSET);
 }
 
-export async function tapMap(point: Point): Promise<void> {
+export async function tapMap({ x, y }: Point): Promise<void> {
   const tap = createGestureController(`${MAP_TEST_ID}-tap`);
   await act(() => {
-    tap.begin(point);
-    tap.activate(point);
-    tap.end(point);
+    tap.begin({ x, y });
+    tap.activate({ x, y });
+    tap.end({ x, y });
   });
   await finishAnimations();
 }

@@ -103,7 +103,7 @@ function drawHeaderLabel(
 }
 
 /** Draws `scene` at the origin of `canvas`, in points, over a transparent background. */
-export function drawHeatMap(
+function drawHeatMap(
   skia: SkiaApi,
   canvas: SkCanvas,
   { geometry, coloring, palette, painter }: MapScene,

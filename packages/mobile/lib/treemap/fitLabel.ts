@@ -6,7 +6,7 @@ export type LabelStyle = 'title' | 'value' | 'header';
 /** Returns the width of `text` at a font size of 1. */
 export type MeasureText = (text: string, style: LabelStyle) => number;
 
-export const MIN_FONT_SIZE = 7;
+const MIN_FONT_SIZE = 7;
 export const LINE_HEIGHT = 1.15;
 const MAX_FONT_SIZE = 24;
 /** The size of the value as a share of the size of the title. */

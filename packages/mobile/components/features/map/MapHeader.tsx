@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ShareButton } from '@/components/features/share/ShareButton';
 import { useGroupNames } from '@/components/shared/heat-map/useGroupNames';
@@ -12,6 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { MarketId } from '@/lib/api/types';
 import type { MapData } from '@/lib/market/mapData';
 import type { ZoomPath } from '@/lib/treemap/types';
@@ -41,9 +42,7 @@ export function MapHeader({
   const groupName = level && getGroupNames(level)[0];
 
   // A zoom replaces the element that had the screen reader's focus, so the new level is spoken.
-  useEffect(() => {
-    if (groupName !== undefined) AccessibilityInfo.announceForAccessibility(groupName);
-  }, [groupName]);
+  useAnnouncement(groupName);
 
   return (
     <View className="min-h-11 flex-row items-center gap-2 px-3">

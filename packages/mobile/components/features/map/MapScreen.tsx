@@ -22,6 +22,7 @@ import { NoDataState } from '@/components/shared/NoDataState';
 import { openCompany } from '@/components/shared/openCompany';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useMarketData } from '@/hooks/useMarketData';
 import { useTimeFrame } from '@/hooks/useTimeFrame';
@@ -63,6 +64,7 @@ export function MapScreen(): ReactElement {
   const refreshControl = useRefreshControl(query.refetch);
 
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const isLargeText = useIsLargeText();
   const isMotionReduced = useIsMotionReduced();
   const scrollTo = useCallback(
     (y: number) => scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced }),
@@ -140,7 +142,9 @@ export function MapScreen(): ReactElement {
             {renderBody()}
           </ScrollView>
           <GuideCard
-            onStepChange={(step) => scrollTo(step === 'timeFrames' ? viewport.height / 2 : 0)}
+            onStepChange={(step) =>
+              scrollTo(step === 'timeFrames' ? viewport.height * (isLargeText ? 1 : 0.5) : 0)
+            }
           />
         </View>
         {isWide && selectedSymbol !== undefined && (

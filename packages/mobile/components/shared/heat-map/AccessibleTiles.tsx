@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +24,7 @@ interface AccessibleRegionProps {
   onActivate: () => void;
 }
 
-function AccessibleRegion({ rect, label, hint, onActivate }: AccessibleRegionProps) {
+function AccessibleRegion({ rect, label, hint, onActivate }: AccessibleRegionProps): ReactElement {
   return (
     <View
       accessible
@@ -51,7 +51,7 @@ export const AccessibleTiles = memo(function AccessibleTiles({
   scene,
   onOpenGroup,
   onOpenTile,
-}: AccessibleTilesProps) {
+}: AccessibleTilesProps): ReactElement[] {
   const { t } = useTranslation();
   const { language } = useFormatter();
   const { data, values, geometry } = scene;
@@ -66,7 +66,7 @@ export const AccessibleTiles = memo(function AccessibleTiles({
     [tiles],
   );
 
-  function renderTile(tile: Tile) {
+  function renderTile(tile: Tile): ReactElement {
     const [securityIndex] = tile.memberIndexes;
     const security = isMergedTile(tile) ? undefined : data.securities[securityIndex];
     const name = security

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
 
@@ -10,7 +10,7 @@ import { findSecurityTile, getSmallerLevel, isMergedTile } from '@/lib/treemap/z
 import { AccessibleTiles } from './AccessibleTiles';
 import { Callout } from './Callout';
 import { PressHighlight } from './PressHighlight';
-import { StaticHeatMap } from './StaticHeatMap';
+import { AnimatedMap } from './AnimatedMap';
 import { TileOutline } from './TileOutline';
 import { useHoldGesture } from './useHoldGesture';
 import { type SwipeHandlers, useSwipeGesture } from './useSwipeGesture';
@@ -36,7 +36,7 @@ export function HeatMap({
   selectedSymbol,
   testID = 'heat-map',
   ...swipeHandlers
-}: HeatMapProps) {
+}: HeatMapProps): ReactElement {
   const { securities, timeFrame } = scene.data;
   const { layout } = scene.geometry;
   const { zoomPath } = layout;
@@ -80,7 +80,7 @@ export function HeatMap({
         style={{ width: layout.width, height: layout.height }}
         testID={testID}
       >
-        <StaticHeatMap scene={scene} />
+        <AnimatedMap scene={scene} />
         <AccessibleTiles scene={scene} onOpenGroup={openGroup} onOpenTile={openTile} />
         <PressHighlight rect={tap.pressedRect} cornerRadius={cornerRadius} />
         {outlinedTile && <TileOutline tile={outlinedTile} cornerRadius={cornerRadius} />}

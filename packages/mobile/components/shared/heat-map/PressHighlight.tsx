@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -10,7 +11,7 @@ interface PressHighlightProps {
   cornerRadius: number;
 }
 
-export function PressHighlight({ rect, cornerRadius }: PressHighlightProps) {
+export function PressHighlight({ rect, cornerRadius }: PressHighlightProps): ReactElement {
   const { colors } = useTheme();
   const animatedStyle = useAnimatedStyle(() => {
     const { x = 0, y = 0, width = 0, height = 0 } = rect.get() ?? {};

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Rect } from '@/lib/treemap/types';
@@ -11,7 +12,7 @@ interface TileOutlineProps {
   cornerRadius: number;
 }
 
-export function TileOutline({ tile, cornerRadius }: TileOutlineProps) {
+export function TileOutline({ tile, cornerRadius }: TileOutlineProps): ReactElement {
   const width = Math.max(MIN_OUTLINE_SIZE, tile.width + OUTLINE_WIDTH);
   const height = Math.max(MIN_OUTLINE_SIZE, tile.height + OUTLINE_WIDTH);
   return (

@@ -1,5 +1,5 @@
 import { Canvas, Group, Image, select } from '@shopify/react-native-skia';
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
@@ -11,7 +11,7 @@ interface FrameProps {
   frame: DerivedValue<TransitionFrame>;
 }
 
-function ImageLayer({ frame, layerIndex }: FrameProps & { layerIndex: number }) {
+function ImageLayer({ frame, layerIndex }: FrameProps & { layerIndex: number }): ReactElement {
   const layer = useDerivedValue(() => {
     const { bottomImage, topImage, layers } = frame.get();
     return {
@@ -32,7 +32,9 @@ function ImageLayer({ frame, layerIndex }: FrameProps & { layerIndex: number }) 
 }
 
 /** Draws the layers of `frame`. It renders once: every later change comes through shared values. */
-export const TransitionCanvas = memo(function TransitionCanvas({ frame }: FrameProps) {
+export const TransitionCanvas = memo(function TransitionCanvas({
+  frame,
+}: FrameProps): ReactElement {
   return (
     <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
       {Array.from({ length: LAYER_COUNT }, (_, layerIndex) => (

@@ -44,12 +44,19 @@ async function loadTextPainters(): Promise<TextPainters> {
 // The fonts are loaded once and shared by every map. Skia's `useFonts` would load them on each mount.
 let loadPromise: Promise<TextPainters> | undefined;
 
-/** Returns null until the map fonts have loaded. */
+/** Returns null until the map fonts have loaded. A failure goes to the error boundary, whose retry loads them again. */
 export function useTextPainter(fontFamily: MapFontFamily): TextPainter | null {
-  const [painters, setPainters] = useState<TextPainters>();
+  const [result, setResult] = useState<{ painters?: TextPainters; error?: Error }>({});
   useEffect(() => {
     loadPromise ??= loadTextPainters();
-    void loadPromise.then(setPainters);
+    loadPromise.then(
+      (painters) => setResult({ painters }),
+      (cause: unknown) => {
+        loadPromise = undefined;
+        setResult({ error: new Error('The map fonts failed to load', { cause }) });
+      },
+    );
   }, []);
-  return painters?.[fontFamily] ?? null;
+  if (result.error) throw result.error;
+  return result.painters?.[fontFamily] ?? null;
 }

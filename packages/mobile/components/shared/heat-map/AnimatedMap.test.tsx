@@ -11,7 +11,7 @@ import { createSnapshot } from '@/test/fakes/marketFixtures';
 import { readCanvasPixels } from '@/test/pixels';
 import { advanceTime, finishAnimations } from '@/test/timers';
 
-import { StaticHeatMap } from './StaticHeatMap';
+import { AnimatedMap } from './AnimatedMap';
 
 const VIEWPORT = { width: 300, height: 200 };
 
@@ -36,7 +36,7 @@ function createScene(tileCount: number, timeFrame: TimeFrame): MapScene {
 async function startSweep(tileCount: number, onRender = () => undefined): Promise<void> {
   const createMap = (timeFrame: TimeFrame) => (
     <Profiler id="map" onRender={onRender}>
-      <StaticHeatMap scene={createScene(tileCount, timeFrame)} testID="map" />
+      <AnimatedMap scene={createScene(tileCount, timeFrame)} testID="map" />
     </Profiler>
   );
   await render(createMap('1D'));
