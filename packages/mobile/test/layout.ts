@@ -1,4 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
 import type { Component } from 'react';
 import {
   Dimensions,
@@ -9,7 +8,6 @@ import {
   View,
   type ViewProps,
 } from 'react-native';
-import type { TestInstance } from 'test-renderer';
 
 export interface Size {
   width: number;
@@ -75,9 +73,4 @@ export function installAutomaticLayout(): void {
       setTimeout(() => this.props.onContentSizeChange?.(width, height));
     },
   });
-}
-
-/** Reports `size` to the `onLayout` handler of `element` or of its nearest ancestor with one. */
-export async function fireLayout(element: TestInstance, size: Size): Promise<void> {
-  await fireEvent(element, 'layout', createLayoutEvent(size));
 }
