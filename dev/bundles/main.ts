@@ -6,6 +6,10 @@ import path from 'node:path';
 
 import { findDevelopmentSources } from './findDevelopmentSources';
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const APP_DIRECTORY = path.join(__dirname, '../../packages/mobile');
 const APP_ENTRY = '/packages/mobile/index.tsx';
 const PLATFORMS = ['ios', 'android'];
@@ -26,9 +30,8 @@ function checkBundle(platform: string): void {
   const bundleName = readdirSync(directory).find((name) => name.endsWith('.js'));
   assert(bundleName, `${directory} holds no bundle.`);
   const bundlePath = path.join(directory, bundleName);
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
-    sources: string[];
-  };
+  const { sections } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as IndexSourceMap;
+  const sources = sections.flatMap(({ map }) => map.sources);
 
   assert(sources.includes(APP_ENTRY), `The ${platform} source map does not list ${APP_ENTRY}.`);
   const developmentSources = findDevelopmentSources(sources);

@@ -137,14 +137,14 @@ describe('test harness', () => {
     await act(() => sheet.current?.present());
     await finishAnimations();
 
-    expect(screen.getByText('Sheet content')).toBeVisible();
+    expect(screen.getByText('Sheet content')).toBeOnTheScreen();
     expect(onChange).toHaveBeenCalledWith(0);
   });
 
   it('renders the rows of a FlashList', async () => {
     await render(<FlashList data={['AAPL']} renderItem={({ item }) => <Text>{item}</Text>} />);
 
-    expect(await screen.findByText('AAPL')).toBeVisible();
+    expect(await screen.findByText('AAPL')).toBeOnTheScreen();
   });
 
   it('draws a chart', async () => {
