@@ -1,22 +1,17 @@
 import type { TimeFrame } from '@/lib/api/types';
 
-import { createMapData, getCapWeights, type MapData } from './mapData';
+import { createMapData, type MapData } from './mapData';
+import { selectMarketSnapshots } from './snapshotCache';
+import { sortByCap } from './sortByCap';
 import type { MarketData } from './types';
 
 /** Returns the map data of the `count` securities with the largest market caps. */
 export function selectLargestSecurities(
-  { securities, returns }: MarketData,
+  market: MarketData,
   timeFrame: TimeFrame,
   count: number,
 ): MapData {
-  const caps = getCapWeights(securities);
-  const largest = securities
-    .map((security, index) => ({ security, index, cap: caps[index] ?? 0 }))
-    .sort((left, right) => right.cap - left.cap)
-    .slice(0, count)
-    .map(({ security, index }) => ({
-      ...security,
-      changePct: returns.changePct[timeFrame][index] ?? null,
-    }));
-  return createMapData(largest, timeFrame);
+  const largest = new Set(sortByCap(market.securities).slice(0, count));
+  const snapshots = selectMarketSnapshots(market, timeFrame, (security) => largest.has(security));
+  return createMapData(snapshots, timeFrame);
 }

@@ -44,7 +44,8 @@ export function createStoreKitBilling(storeKit: StoreKit): Billing {
 
     onEntitlementChange(listener) {
       const subscription = storeKit.addListener('onSubscriptionChange', () => {
-        void getEntitlement().then(listener);
+        // The next refresh makes up for a read that fails.
+        getEntitlement().then(listener, () => undefined);
       });
       return () => subscription.remove();
     },

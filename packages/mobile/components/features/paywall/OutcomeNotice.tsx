@@ -2,11 +2,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { BillingOutcome } from '@/hooks/useBillingRequests';
 
 const NOTICE_STYLES = {
@@ -26,13 +26,9 @@ export function OutcomeNotice({
 }): ReactElement | null {
   const { t } = useTranslation();
   const isShown = outcome !== null && outcome !== 'purchased' && outcome !== 'restored';
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (isShown) AccessibilityInfo.announceForAccessibility(t(`paywall.messages.${outcome}`));
-  }, [isShown, outcome, t]);
-
-  return isShown ? (
-    <Notice {...NOTICE_STYLES[outcome]} message={t(`paywall.messages.${outcome}`)} />
-  ) : null;
+  const notice = isShown
+    ? { ...NOTICE_STYLES[outcome], message: t(`paywall.messages.${outcome}`) }
+    : null;
+  useAnnouncement(notice?.message);
+  return notice && <Notice {...notice} />;
 }
