@@ -39,6 +39,7 @@ const records = {
     deletedIds: [],
     isRestored: true,
     closeNoteMarketIds: ['sp500', 'nikkei225'],
+    lastPushToken: null,
     shownNotificationIds: [],
   },
 };

@@ -13,6 +13,7 @@ const alertsSchema = z.object({
   /** Whether the server's list has been read since the app was installed. */
   isRestored: z.boolean(),
   closeNoteMarketIds: z.array(z.enum(MARKET_IDS)),
+  lastPushToken: z.string().nullable(),
   /** The most recent last. */
   shownNotificationIds: z.array(z.string()),
 });
@@ -26,6 +27,7 @@ export const useAlerts = createPersistedStore<z.infer<typeof alertsSchema>>({
     deletedIds: [],
     isRestored: false,
     closeNoteMarketIds: [],
+    lastPushToken: null,
     shownNotificationIds: [],
   },
 });

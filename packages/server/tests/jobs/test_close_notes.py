@@ -128,6 +128,20 @@ def test_a_source_that_stopped_before_the_close_sends_no_note(
     assert install.list_notifications() == []
 
 
+def test_quotes_that_stalled_before_the_close_send_no_note(
+    install: Install,
+    ingest_changes: IngestChanges,
+    run_job: RunJob,
+    ingest: Ingest,
+    clock: FixedClock,
+) -> None:
+    ingest_changes("2026-03-04 15:00", {"AAPL": 1})
+    clock.now = parse_utc(AFTER_CLOSE)
+    ingest(confirmed_market_ids=[MarketId.SP500])
+    run_job(AFTER_CLOSE)
+    assert install.list_notifications() == []
+
+
 def test_a_half_day_has_a_note(
     install: Install, ingest_changes: IngestChanges, run_job: RunJob, database: Database
 ) -> None:

@@ -106,6 +106,17 @@ def test_an_unusable_response_fails(status: int, body: str) -> None:
     assert sender.send([make_message(FIRST_ID)]) == {FIRST_ID: PushResult.FAILED}
 
 
+def test_the_log_has_no_push_token(caplog: pytest.LogCaptureFixture) -> None:
+    log = {"notif_id": str(FIRST_ID), "error": 'Post "/3/device/token": EOF'}
+    create_sender(lambda _: make_report(1, log)).send([make_message(FIRST_ID)])
+    assert "/3/device/***" in caplog.text
+
+
+def test_the_log_has_the_status_of_a_refusal_and_no_url(caplog: pytest.LogCaptureFixture) -> None:
+    create_sender(lambda _: httpx.Response(401)).send([make_message(FIRST_ID)])
+    assert "Push gateway request failed: 401" in caplog.messages
+
+
 def test_a_timeout_fails() -> None:
     def time_out(_: httpx.Request) -> httpx.Response:
         raise httpx.ReadTimeout("timed out")

@@ -188,6 +188,14 @@ class TestSplits:
         split_next_day()
         assert install.put_alert(direction="below", target=900).json()["target"] == 90
 
+    def test_a_put_of_the_adjusted_target_does_not_rearm(
+        self, install: Install, ingest_prices: IngestPrices, split_next_day: Callable[[], None]
+    ) -> None:
+        install.put_alert(direction="below", target=900)
+        ingest_prices(890)
+        split_next_day()
+        assert install.put_alert(direction="below", target=90).json()["state"] == "triggered"
+
     def test_an_alert_that_arrives_after_a_split_is_adjusted(
         self, install: Install, split_next_day: Callable[[], None]
     ) -> None:

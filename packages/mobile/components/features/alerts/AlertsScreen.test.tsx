@@ -72,8 +72,8 @@ it('marks a change that is not yet sent, and sends it within a minute of reconne
 });
 
 it('pauses alerts on a lapse', async () => {
-  const { services } = await renderWithAlerts({ route, alerts: [createPriceAlert()] });
-  await act(() => services.billing.lapse());
+  const { billing } = await renderWithAlerts({ route, alerts: [createPriceAlert()] });
+  await act(() => billing.lapse());
   expect(await screen.findByText('Paused')).toBeOnTheScreen();
 });
 

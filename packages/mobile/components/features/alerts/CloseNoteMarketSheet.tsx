@@ -5,10 +5,8 @@ import { View } from 'react-native';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
-import { MARKET_IDS_BY_REGION } from '@/lib/market/constants';
+import { MARKET_IDS_BY_REGION, REGIONS } from '@/lib/market/constants';
 import { toggleCloseNoteMarket, useAlerts } from '@/store/alerts';
-
-const REGIONS = Object.keys(MARKET_IDS_BY_REGION) as (keyof typeof MARKET_IDS_BY_REGION)[];
 
 interface CloseNoteMarketSheetProps {
   isOpen: boolean;

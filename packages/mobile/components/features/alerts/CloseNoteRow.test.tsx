@@ -8,7 +8,7 @@ import { advanceTime } from '@/test/timers';
 const route = '/settings';
 
 async function setSwitch(isOn: boolean): Promise<void> {
-  await fireEvent(screen.getByRole('switch', { name: 'Close-of-day note' }), 'valueChange', isOn);
+  await fireEvent(screen.getByLabelText('Close-of-day note'), 'valueChange', isOn);
   await advanceTime(100);
 }
 

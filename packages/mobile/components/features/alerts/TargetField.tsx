@@ -50,7 +50,7 @@ export function TargetField(props: TargetFieldProps): ReactElement {
         value={text}
         onChangeText={onChangeText}
         onSubmitEditing={props.onSubmit}
-        placeholder={price === null ? undefined : toInputText(price)}
+        placeholder={toInputText(0)}
         inputMode="decimal"
         maxLength={MAX_INPUT_LENGTH}
         selectTextOnFocus

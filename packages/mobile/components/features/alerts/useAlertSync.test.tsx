@@ -24,8 +24,8 @@ describe('registration', () => {
   });
 
   it('follows a purchase', async () => {
-    const { server, services } = await renderWithAlerts({ route, isSupporter: false });
-    await act(() => services.billing.grant());
+    const { billing, server } = await renderWithAlerts({ route, isSupporter: false });
+    await act(() => billing.grant());
     await advanceTime(100);
     expect(server.registrations.at(-1)?.entitlementExpiresAt).toEqual(expect.any(String));
   });

@@ -55,7 +55,7 @@ export function useAlertSync(): void {
       onlineManager.subscribe((isOnline) => isOnline && sync()),
       subscribeToNotificationEvents(sync),
       push.onTokenChange(sync),
-      push.onReceive((notification) => void presentOnce(push, notification).finally(sync)),
+      push.onReceive((notification) => void presentOnce(push, notification).then(sync, sync)),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [services]);

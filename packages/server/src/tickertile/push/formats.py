@@ -6,7 +6,8 @@ from zoneinfo import ZoneInfo, available_timezones
 
 from babel import Locale, dates, numbers
 
-PENCE = "GBp"
+from tickertile.domain.currencies import PENCE
+
 MINUS_SIGN = "−"
 ZERO_DECIMAL_CURRENCIES = ("JPY", "KRW")
 

@@ -62,7 +62,13 @@ class GorushSender:
             response = self._client.post("/api/push", json=body).raise_for_status()
             report = _PushResponse.model_validate_json(response.content)
         except (httpx.HTTPError, ValidationError) as error:
-            logger.warning("Push gateway request failed: %s", error)
+            # The error's own text can contain the URL's credentials or the response body.
+            reason = (
+                error.response.status_code
+                if isinstance(error, httpx.HTTPStatusError)
+                else type(error).__name__
+            )
+            logger.warning("Push gateway request failed: %s", reason)
             return dict.fromkeys(notification_ids, PushResult.FAILED)
 
         if report.counts != len(messages):
@@ -76,7 +82,8 @@ class GorushSender:
 
         failures = {log.notif_id: _classify_error(log.error) for log in report.logs}
         if failures:
-            logger.warning("Push gateway errors: %s", sorted({log.error for log in report.logs}))
+            errors = {_redact_tokens(log.error, messages) for log in report.logs}
+            logger.warning("Push gateway errors: %s", sorted(errors))
         return {id_: failures.get(id_, PushResult.DELIVERED) for id_ in notification_ids}
 
     def _encode_message(self, message: PushMessage) -> dict[str, Any]:
@@ -113,6 +120,13 @@ def create_gorush_sender(url: str, bearer_token: str | None, ios_topic: str) -> 
     headers = {"Authorization": f"Bearer {bearer_token}"} if bearer_token else {}
     client = httpx.Client(base_url=url, headers=headers, timeout=REQUEST_TIMEOUT_SECONDS)
     return GorushSender(client, ios_topic)
+
+
+def _redact_tokens(error: str, messages: Sequence[PushMessage]) -> str:
+    """An APNs network error quotes its request URL, which ends in the push token."""
+    for message in messages:
+        error = error.replace(message.token, "***")
+    return error
 
 
 def _classify_error(error: str) -> PushResult:

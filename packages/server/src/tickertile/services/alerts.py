@@ -79,8 +79,8 @@ def delete_alert(session: Session, install_id: UUID, alert_id: UUID, now: dateti
 def _is_new_edit(body: PriceAlertInput, alert: AlertRow) -> bool:
     if body.revision != alert.revision:
         return body.revision > alert.revision
-    stored_values = (alert.symbol, alert.direction, alert.submitted_target)
-    return (body.symbol, body.direction, body.target) != stored_values
+    has_same_target = body.target in (alert.submitted_target, alert.target)
+    return not has_same_target or (body.symbol, body.direction) != (alert.symbol, alert.direction)
 
 
 def _get_split_factor(session: Session, body: PriceAlertInput) -> float:

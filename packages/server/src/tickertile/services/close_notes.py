@@ -10,7 +10,7 @@ from tickertile.domain.time_frames import TimeFrame
 from tickertile.push.content import CloseNoteContent, TopMover
 from tickertile.repositories.events import announce_notifications
 from tickertile.repositories.notifications import insert_close_notes, record_close_note
-from tickertile.services.market_data.market_data import MarketData
+from tickertile.services.market_data.market_data import LAST_TRADE_TOLERANCE, MarketData
 from tickertile.services.market_data.market_view import MarketView
 
 # Leaves time for closing auctions, and for a feed that is 15 minutes behind.
@@ -43,8 +43,13 @@ def _find_due_trading_date(data: MarketData, market_id: MarketId, now: datetime)
     last_session = max(sessions, key=lambda session: session.closes_at)
     updated_at = data.get_state(market_id, now).updated_at
     is_confirmed = updated_at is not None and updated_at >= last_session.closes_at
+    # A source can keep confirming after its quotes have stalled.
+    quote_time = data.markets[market_id].newest_quote_time
+    is_final = (
+        quote_time is not None and last_session.closes_at - quote_time <= LAST_TRADE_TOLERANCE
+    )
     is_due = EARLIEST_DELAY <= now - last_session.closes_at <= LATEST_DELAY
-    return last_session.trading_date if is_confirmed and is_due else None
+    return last_session.trading_date if is_confirmed and is_final and is_due else None
 
 
 def _build_content(

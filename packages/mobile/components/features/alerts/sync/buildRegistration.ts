@@ -9,11 +9,19 @@ import { useAlerts } from '@/store/alerts';
 import { useEntitlement } from '@/store/entitlement';
 import { useSettings } from '@/store/settings';
 
+/** Falls back to the last token, so that a failed request does not remove it from the server. */
+async function getPushToken(push: Push): Promise<string | null> {
+  if ((await push.getPermission()) !== 'granted') return null;
+  const { lastPushToken } = useAlerts.getState();
+  const pushToken = (await push.getToken()) ?? lastPushToken;
+  if (pushToken !== lastPushToken) useAlerts.setState({ lastPushToken: pushToken });
+  return pushToken;
+}
+
 export async function buildRegistration(
   push: Push,
 ): Promise<Omit<DeviceRegistration, 'installId'>> {
-  const isPermitted = (await push.getPermission()) === 'granted';
-  const pushToken = isPermitted ? await push.getToken() : null;
+  const pushToken = await getPushToken(push);
   const { closeNoteOn } = useSettings.getState();
   return {
     pushToken,

@@ -73,6 +73,13 @@ describe('registration', () => {
     expect(server.registrations).toMatchObject([{ pushToken: null }]);
   });
 
+  it('keeps its token when a token request fails', async () => {
+    await sync();
+    push.setToken(null);
+    await sync();
+    expect(server.registrations).toMatchObject([{ pushToken: 'fake-push-token' }]);
+  });
+
   it('adds 35 days to a subscription that is set to renew', async () => {
     useEntitlement.setState({ willRenew: true });
     await sync();
