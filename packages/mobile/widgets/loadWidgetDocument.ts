@@ -49,5 +49,6 @@ export async function loadWidgetDocument(
     ? null
     : await loadWidgetData({ api, preset, symbols: watchlist?.symbols ?? [], policy });
   const context = readContext(connection.apiUrl);
-  return createWidgetDocument({ ...context, preset, watchlist, data, dimensions });
+  const isLoading = policy === 'cacheOnly';
+  return createWidgetDocument({ ...context, preset, watchlist, data, isLoading, dimensions });
 }

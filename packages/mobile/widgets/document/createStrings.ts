@@ -46,13 +46,14 @@ export function getPresetName(
   ].join(CAPTION_SEPARATOR);
 }
 
-export type PlaceholderId = 'emptyWatchlist' | 'emptyGroup' | 'noData';
+export type PlaceholderId = 'emptyWatchlist' | 'emptyGroup' | 'loading' | 'noData';
 
 const MESSAGE_ICONS = {
   locked: 'lock',
   emptyWatchlist: 'star',
   emptyGroup: 'chart',
   noMovers: 'chart',
+  loading: 'chart',
   noData: 'offline',
 } as const;
 

@@ -39,6 +39,8 @@ export interface DocumentOptions extends WidgetContext {
   watchlist: Watchlist | undefined;
   /** Null when nothing has been loaded. */
   data: WidgetData | null;
+  /** Whether a request is about to follow. */
+  isLoading?: boolean;
   /** The document has one layout for each. */
   dimensions: readonly WidgetDimensions[];
 }
@@ -52,9 +54,10 @@ function listMembers({ preset, watchlist, data }: DocumentOptions): TileMember[]
   );
 }
 
-function getPlaceholderId({ preset, watchlist, data }: DocumentOptions): PlaceholderId {
+function getPlaceholderId({ preset, watchlist, data, isLoading }: DocumentOptions): PlaceholderId {
   if (preset.kind === 'watchlist' && !watchlist?.symbols.length) return 'emptyWatchlist';
-  return data ? 'emptyGroup' : 'noData';
+  if (data) return 'emptyGroup';
+  return isLoading ? 'loading' : 'noData';
 }
 
 function createLayouts(options: DocumentOptions, fontDesign: string): WidgetLayout[] {

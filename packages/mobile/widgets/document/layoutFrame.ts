@@ -8,7 +8,8 @@ const HEADER_HEIGHT = 16;
 const FOOTER_HEIGHT = 12;
 const LINE_GAP = 5;
 const MIN_ROW_HEIGHT = 23;
-const MIN_SUBTITLED_ROW_HEIGHT = 30;
+const MIN_SUBTITLED_ROW_HEIGHT = 34;
+const MIN_COLUMN_WIDTH = 135;
 const COLUMN_GAP = 20;
 /** The length of a ranking in the movers response. */
 const MAX_ROW_COUNT = 20;
@@ -30,9 +31,10 @@ export function layoutFrame({ size, width, height }: WidgetDimensions): WidgetFr
   return { header, footer, content: { ...column, y: top, height: bottom - top } };
 }
 
-/** Returns as many rows as fit `content`. A medium widget has two columns. */
+/** Returns as many rows as fit `content`. A medium widget has two columns where they fit. */
 export function layoutRows(content: WidgetRect, { size }: WidgetDimensions): WidgetRect[] {
-  const columnCount = size === 'medium' ? 2 : 1;
+  const fitsTwoColumns = content.width >= 2 * MIN_COLUMN_WIDTH + COLUMN_GAP;
+  const columnCount = size === 'medium' && fitsTwoColumns ? 2 : 1;
   const minHeight = size === 'large' ? MIN_SUBTITLED_ROW_HEIGHT : MIN_ROW_HEIGHT;
   const rowCount = Math.min(MAX_ROW_COUNT / columnCount, Math.floor(content.height / minHeight));
   const width = (content.width - COLUMN_GAP * (columnCount - 1)) / columnCount;

@@ -15,6 +15,7 @@ const PILL_HEIGHT = 19;
 const PILL_FONT_SIZE = 11;
 const PILL_ICON_SIZE = 11;
 const PILL_PADDING = 5;
+const MIN_ICON_ROW_WIDTH = 120;
 const ROW_FONT_SIZE = 12.5;
 const ROW_GAP = 6;
 
@@ -54,15 +55,17 @@ export function drawTile(
 
 function drawPill(
   change: number | null,
-  right: number,
-  centerY: number,
+  row: WidgetRect,
   { palette, fontDesign, formatter }: DrawingContext,
 ): { shapes: Shape[]; left: number } {
+  const right = row.x + row.width;
+  const centerY = row.y + row.height / 2;
+  const hasIcon = row.width >= MIN_ICON_ROW_WIDTH;
   const trend = getTrend(change);
   const { text: color, tint } = palette[trend];
   const text = formatter.formatChange(change);
   const textWidth = estimateTextWidth(text, fontDesign) * PILL_FONT_SIZE;
-  const width = textWidth + PILL_ICON_SIZE + 2 * PILL_PADDING + 2;
+  const width = textWidth + 2 * PILL_PADDING + (hasIcon ? PILL_ICON_SIZE + 2 : 0);
   const left = right - width;
   const pill = { x: left, y: centerY - PILL_HEIGHT / 2, width, height: PILL_HEIGHT };
   const iconCenter = { x: left + PILL_PADDING + PILL_ICON_SIZE / 2, y: centerY };
@@ -71,7 +74,7 @@ function drawPill(
     left,
     shapes: [
       { type: 'rect', ...pill, radius: RADII.pill - 2, fill: tint },
-      createIcon(trend, iconCenter, PILL_ICON_SIZE, color),
+      ...(hasIcon ? [createIcon(trend, iconCenter, PILL_ICON_SIZE, color)] : []),
       createText({ ...font, text, x: right - PILL_PADDING, centerY, color }),
     ],
   };
@@ -85,7 +88,7 @@ export function drawMover(
 ): Shape[] {
   const { palette, fontDesign } = context;
   const centerY = row.y + row.height / 2;
-  const pill = drawPill(change, row.x + row.width, centerY, context);
+  const pill = drawPill(change, row, context);
   const textWidth = pill.left - row.x - ROW_GAP;
   const line = { x: row.x, anchor: 'start' } as const;
   const titleShape = createText({

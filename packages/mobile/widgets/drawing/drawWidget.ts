@@ -31,7 +31,8 @@ function drawValues(
 ): Content {
   const { formatChange, formatRecentTime } = context.formatter;
   const captionParts = [strings.timeFrame, formatRecentTime(values.updatedAt, now)];
-  if (values.isSimulated) captionParts.push(strings.sampleData);
+  // First, so that a caption that is truncated still says it.
+  if (values.isSimulated) captionParts.unshift(strings.sampleData);
 
   const tiles = layout.tiles.map((tile) => {
     const change = values.changes[tile.symbol] ?? null;

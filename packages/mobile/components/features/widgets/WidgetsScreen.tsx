@@ -1,64 +1,24 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { Chip } from '@/components/ui/Chip';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { usePlanGate } from '@/hooks/usePlanGate';
 import { showToast } from '@/store/toast';
 import { deletePreset, findPreset, savePreset, usePresetsOfKind } from '@/store/widgets';
 import { getStandardDimensions } from '@/widgets/dimensions';
-import {
-  editPreset,
-  WIDGET_KINDS,
-  WIDGET_SIZES,
-  type WidgetKind,
-  type WidgetPreset,
-} from '@/widgets/preset';
+import { editPreset, WIDGET_SIZES, type WidgetKind, type WidgetPreset } from '@/widgets/preset';
 
+import { KindPicker } from './KindPicker';
 import { PresetActions } from './PresetActions';
 import { PresetList } from './PresetList';
 import { PresetOptions } from './PresetOptions';
 import { SetupSteps } from './SetupSteps';
 import { useOptionLock } from './useOptionLock';
 import { WidgetPreview } from './WidgetPreview';
-
-interface KindPickerProps {
-  kind: WidgetKind;
-  onChange: (kind: WidgetKind) => void;
-}
-
-function KindPicker({ kind: selectedKind, onChange }: KindPickerProps): ReactElement {
-  const { t } = useTranslation();
-  const isLocked = useOptionLock();
-  return (
-    <View
-      role="radiogroup"
-      aria-label={t('widgets.kind')}
-      className="flex-row flex-wrap gap-x-1.5 gap-y-3 pb-1"
-    >
-      {WIDGET_KINDS.map((kind) => {
-        const name = t(`widgets.native.${kind}.name`);
-        return (
-          <Chip
-            key={kind}
-            role="radio"
-            aria-checked={kind === selectedKind}
-            aria-label={isLocked({ kind }) ? t('common.lockedOption', { name }) : name}
-            className="grow px-2"
-            label={name}
-            isSelected={kind === selectedKind}
-            isLocked={isLocked({ kind })}
-            onPress={() => onChange(kind)}
-          />
-        );
-      })}
-    </View>
-  );
-}
 
 export function WidgetsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -96,7 +56,7 @@ export function WidgetsScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('widgets.title')} />
       <ScreenScrollView>
-        <KindPicker kind={draft.kind} onChange={selectKind} />
+        <KindPicker selectedKind={draft.kind} onSelect={selectKind} />
         <WidgetPreview preset={draft} dimensions={getStandardDimensions(draft.size, window)} />
         <SegmentedControl
           label={t('widgets.size')}

@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+
+import { addPreset, useWidgets } from '@/store/widgets';
+import { createFakeApi } from '@/test/fakes/createFakeApi';
+import { pressByRole } from '@/test/pressByRole';
+import { renderApp } from '@/test/renderApp';
+import { createDefaultPreset } from '@/widgets/preset';
+
+const route = '/widgets';
+
+async function selectOneWeek(): Promise<void> {
+  await pressByRole('button', /Time frame/);
+  await pressByRole('radio', '1 week');
+}
+
+function listMarketMapTimeFrames(): string[] {
+  return useWidgets
+    .getState()
+    .presets.flatMap(({ kind, timeFrame }) => (kind === 'marketMap' ? timeFrame : []));
+}
+
+it('previews the chosen kind with live values', async () => {
+  await renderApp({ route, isSupporter: true });
+
+  await pressByRole('radio', 'Movers');
+
+  expect(
+    await screen.findByLabelText(/^Preview: Gainers · S&P 500.*NVDA \+2\.84%/),
+  ).toBeOnTheScreen();
+});
+
+it.each(['Sectors', 'Large'])('opens the Paywall when a free user picks %s', async (name) => {
+  const app = await renderApp({ route });
+
+  await pressByRole('radio', `${name}, needs Supporter`);
+
+  expect(app.getPathname()).toBe('/paywall');
+});
+
+it('saves a change to the default preset', async () => {
+  await renderApp({ route });
+  await selectOneWeek();
+
+  await pressByRole('button', 'Save');
+
+  expect(listMarketMapTimeFrames()).toEqual(['1W']);
+});
+
+it('keeps a new preset after a relaunch', async () => {
+  const app = await renderApp({ route });
+  await selectOneWeek();
+  await pressByRole('button', 'Save as new');
+
+  await app.relaunch(route);
+
+  expect(await screen.findByRole('radio', { name: 'S&P 500 · 1W' })).toBeOnTheScreen();
+});
+
+it('restores a deleted preset on Undo', async () => {
+  addPreset({ ...createDefaultPreset('marketMap'), timeFrame: '1W' });
+  await renderApp({ route });
+  await pressByRole('button', 'Delete S&P 500 · 1W');
+  expect(listMarketMapTimeFrames()).toEqual(['1D']);
+
+  await pressByRole('button', 'Undo');
+
+  expect(listMarketMapTimeFrames()).toEqual(['1D', '1W']);
+});
+
+it('loads the preview on Retry once the connection is back', async () => {
+  const api = createFakeApi({ condition: 'offline' });
+  await renderApp({ route, services: { api } });
+  await screen.findByText('The preview could not be loaded.');
+  api.condition = 'online';
+
+  await pressByRole('button', 'Retry');
+
+  expect(await screen.findByLabelText(/^Preview: S&P 500.*AAPL/)).toBeOnTheScreen();
+});
