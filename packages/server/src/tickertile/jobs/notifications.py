@@ -1,11 +1,11 @@
-"""Jobs that fill and empty the outbox. Price alerts are checked during ingestion."""
+"""Jobs on the outbox and its recipients. Price alerts are checked during ingestion."""
 
 from tickertile.clock import Clock
 from tickertile.database import Database
 from tickertile.domain.markets import MarketId
 from tickertile.jobs.schedule import Job
 from tickertile.push.sender import PushResult, PushSender
-from tickertile.services import notifications
+from tickertile.services import devices, notifications
 from tickertile.services.close_notes import write_close_note
 from tickertile.services.market_store import MarketStore
 
@@ -27,6 +27,7 @@ def list_notification_jobs(
         Job(
             "outbox expiry", EXPIRY_INTERVAL_SECONDS, lambda: expire_notifications(database, clock)
         ),
+        Job("device expiry", EXPIRY_INTERVAL_SECONDS, lambda: expire_devices(database, clock)),
     ]
     if push_sender:
         jobs.append(
@@ -64,3 +65,8 @@ def push_notifications(database: Database, push_sender: PushSender, clock: Clock
 def expire_notifications(database: Database, clock: Clock) -> None:
     with database.begin() as session:
         notifications.remove_expired_notifications(session, clock())
+
+
+def expire_devices(database: Database, clock: Clock) -> None:
+    with database.begin() as session:
+        devices.remove_inactive_devices(session, clock())

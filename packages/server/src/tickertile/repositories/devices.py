@@ -2,10 +2,11 @@ from collections.abc import Mapping
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Case, case, tuple_, update
+from sqlalchemy import Case, case, delete, exists, func, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from tickertile.models.alerts import AlertRow
 from tickertile.models.devices import DeviceRow
 from tickertile.models.notifications import NotificationRow
 
@@ -27,7 +28,7 @@ def save_device(
 
 
 def count_write(session: Session, install_id: UUID, minute: datetime) -> DeviceRow | None:
-    """Count a write in `minute`. The row lock makes the writes of one install take turns."""
+    """Count a write in `minute`. The row lock serializes the writes of one install."""
     statement = (
         update(DeviceRow)
         .where(DeviceRow.install_id == install_id)
@@ -46,6 +47,16 @@ def remove_push_tokens(session: Session, tokens_by_notification_id: Mapping[UUID
         .where(NotificationRow.id.in_(tokens_by_notification_id))
         .where(notification_token.in_(list(tokens_by_notification_id.items())))
         .values(push_token=None)
+    )
+
+
+def delete_inactive_devices(session: Session, before: datetime) -> None:
+    """Delete the installs without alerts whose last write and entitlement precede `before`."""
+    session.execute(
+        delete(DeviceRow).where(
+            func.greatest(DeviceRow.write_minute, DeviceRow.entitlement_expires_at) < before,
+            ~exists().where(AlertRow.install_id == DeviceRow.install_id),
+        )
     )
 
 

@@ -1,6 +1,6 @@
-"""Registration of installs, and their write rate limit."""
+"""Registration of installs, their write rate limit and their retention."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -11,6 +11,7 @@ from tickertile.repositories import devices
 from tickertile.schemas.devices import DeviceRegistration
 
 MAX_WRITES_PER_MINUTE = 240
+INACTIVE_DEVICE_RETENTION = timedelta(days=90)
 
 
 class DeviceNotRegisteredError(NotFoundError):
@@ -32,6 +33,11 @@ def begin_write(session: Session, install_id: UUID, now: datetime) -> DeviceRow:
         raise DeviceNotRegisteredError("X-Install-Id is not registered; call POST /devices first")
     _check_write_rate(device, now)
     return device
+
+
+def remove_inactive_devices(session: Session, now: datetime) -> None:
+    """The app registers at each launch, so an install that returns loses nothing."""
+    devices.delete_inactive_devices(session, before=now - INACTIVE_DEVICE_RETENTION)
 
 
 def is_entitled(device: DeviceRow, now: datetime) -> bool:
