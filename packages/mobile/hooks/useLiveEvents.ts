@@ -1,3 +1,5 @@
+import '@/lib/api/messageEventPolyfill';
+
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import ReconnectingWebSocket from 'partysocket/ws';
 import { useEffect } from 'react';

@@ -9,6 +9,11 @@ import { advanceTime } from '@/test/timers';
 
 const RETURNS_REQUEST = 'GET /markets/sp500/returns';
 
+// Node defines this global, and a phone does not.
+beforeAll(() => {
+  Reflect.deleteProperty(globalThis, 'MessageEvent');
+});
+
 async function openMap(api = createFakeApi()) {
   await renderApp({ services: { api } });
   await screen.findByText(/advancing/);
