@@ -52,6 +52,14 @@ it('uploads nothing to the store of another account', async () => {
   expect([status, store.items]).toEqual(['accountChanged', {}]);
 });
 
+it('downloads without asking when its marker is gone and it has no list', async () => {
+  const store = createFakeSyncStore();
+  await createDevice('tablet', createTestCollection({})).sync(store);
+  const device = createDevice('phone', EMPTY_COLLECTION, true);
+  await device.sync(store);
+  expect(device.collection).toEqual(createTestCollection({}));
+});
+
 it('keeps an edit that is made while the store is being read', async () => {
   const device = createDevice('phone');
   const sync = device.sync(createFakeSyncStore());

@@ -15,7 +15,8 @@ export interface LocalReplica {
 
 /**
  * Merges the remote lists into the device's and uploads the result. A device leaves a marker in
- * the store; a store without it belongs to another account, and nothing is exchanged with it.
+ * the store; a store without it belongs to another account, and a device with lists exchanges
+ * nothing with it.
  */
 export async function syncCollection(
   store: SyncStore,
@@ -24,10 +25,12 @@ export async function syncCollection(
   const items = await store.read();
   const markerKey = `device/${replica.deviceId}`;
   const hasMarker = markerKey in items;
-  if (replica.hasUploaded && !hasMarker) return 'accountChanged';
-
   // Read after the await, so that an edit made during it is part of the merge.
   const collection = replica.getCollection();
+  // iCloud discards what a new install writes before its first download, including the marker.
+  const hasListsToUpload = collection.watchlists.length > 0;
+  if (replica.hasUploaded && !hasMarker && hasListsToUpload) return 'accountChanged';
+
   const merged = mergeCollections(collection, decodeCollection(items));
   if (JSON.stringify(merged) !== JSON.stringify(collection)) replica.setCollection(merged);
 
