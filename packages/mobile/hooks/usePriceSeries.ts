@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { fetchPriceSeries } from '@/lib/api/marketRequests';
 import { priceSeriesListSchema } from '@/lib/api/responseSchemas';
@@ -26,4 +26,11 @@ export function usePriceSeries(
     getRefreshInterval: (_, fetchedAt) =>
       getRefreshInterval(findHomeMarkets(securities, markets), fetchedAt),
   });
+}
+
+/** Returns a function that calls `refresh` and refetches every series on the screen. */
+export function useRefreshWithPriceSeries(refresh: () => Promise<unknown>): () => Promise<unknown> {
+  const client = useQueryClient();
+  return () =>
+    Promise.all([refresh(), client.refetchQueries({ queryKey: ['prices'], type: 'active' })]);
 }

@@ -23,7 +23,7 @@ const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   colorScheme: 'greenUp',
   appearance: 'system',
   themeId: DEFAULT_THEME_ID,

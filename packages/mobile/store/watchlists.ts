@@ -66,3 +66,10 @@ export function addSymbol(id: string, symbol: string, index = Infinity): void {
 export function removeSymbol(id: string, symbol: string): void {
   editSymbols(id, (symbols) => symbols.filter((other) => other !== symbol));
 }
+
+export function getSymbolCount(id: string): number {
+  return (
+    useWatchlists.getState().watchlists.find((watchlist) => watchlist.id === id)?.symbols.length ??
+    0
+  );
+}

@@ -13,6 +13,9 @@ interface CardListProps<Item> {
   getKey: (item: Item) => string;
   renderRow: (item: Item, index: number) => ReactElement;
   onRefresh?: () => Promise<unknown>;
+  /** These scroll with the rows, outside the card. */
+  header?: ReactElement;
+  footer?: ReactElement;
 }
 
 /** A virtualized list whose rows look like one divided card. */
@@ -21,6 +24,8 @@ export function CardList<Item>({
   getKey,
   renderRow,
   onRefresh,
+  header,
+  footer,
 }: CardListProps<Item>): ReactElement {
   return (
     <FlashList
@@ -28,6 +33,8 @@ export function CardList<Item>({
       data={items}
       keyExtractor={getKey}
       contentContainerStyle={CONTENT_STYLE}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
       refreshControl={useRefreshControl(onRefresh)}
       // Rankings reorder on a refresh, and the list must not scroll to follow a row.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,7 @@
-import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
+import {
+  addEventListener as addNetworkListener,
+  configure as configureNetInfo,
+} from '@react-native-community/netinfo';
 import {
   focusManager,
   onlineManager,
@@ -10,6 +13,9 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 
 const STALE_TIME_MS = 30_000;
+
+// By default NetInfo on iOS requests a Google URL every minute. Only `isConnected` is read here.
+configureNetInfo({ reachabilityShouldRun: () => false });
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

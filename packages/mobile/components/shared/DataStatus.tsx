@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import type { MarketState } from '@/lib/api/types';
-import { isMarketStale, REFRESH_INTERVAL_MS } from '@/lib/market/freshness';
+import { getFreshness, REFRESH_INTERVAL_MS } from '@/lib/market/freshness';
 import { mergeClassNames } from '@/lib/theme/mergeClassNames';
 
 import { describeTradingStatus } from './describeTradingStatus';
@@ -26,13 +26,14 @@ export function DataStatus({ query, states }: DataStatusProps): ReactElement | n
   const formatter = useFormatter();
   const now = useNow();
   const sampleLabel = states.some((state) => state.isSimulated) && t('market.status.sampleData');
-  const staleState = states.find((state) => isMarketStale(state, now));
+  // `dataUpdatedAt` is 0 while the rows of the previous query stand in.
+  const fetchedAt = query.dataUpdatedAt || now;
+  const { updatedAt, isStale } = getFreshness(states, fetchedAt, now);
 
-  if (query.isError || staleState) {
-    const updatedAt = (staleState ?? states[0])?.updatedAt ?? query.dataUpdatedAt;
+  if (query.isError || isStale) {
     const time = formatter.formatRecentTime(updatedAt, now);
     const labels = [
-      staleState && t('market.status.stale'),
+      isStale && t('market.status.stale'),
       t('market.status.lastUpdated', { time }),
       sampleLabel,
     ];

@@ -9,13 +9,11 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useMarkets } from '@/hooks/useMarkets';
 import { useNow } from '@/hooks/useNow';
 import type { Market, MarketId } from '@/lib/api/types';
-import { MARKET_IDS_BY_REGION } from '@/lib/market/constants';
-import { isMarketStale } from '@/lib/market/freshness';
+import { MARKET_IDS_BY_REGION, REGIONS } from '@/lib/market/constants';
+import { getFreshness } from '@/lib/market/freshness';
 
 import { ChangePill } from './ChangePill';
 import { describeTradingStatus } from './describeTradingStatus';
-
-const REGIONS = ['US', 'Intl', 'Global'] as const;
 
 interface MarketOptionsProps {
   marketId: MarketId;
@@ -30,8 +28,9 @@ function MarketOptions({ marketId, onSelect }: MarketOptionsProps): ReactElement
 
   function describeMarket(market: Market): string {
     if (market.constituents.length === 0) return t('market.status.noData');
-    if (query.isError || isMarketStale(market, now)) {
-      const time = formatter.formatRecentTime(market.updatedAt ?? query.dataUpdatedAt, now);
+    const { updatedAt, isStale } = getFreshness([market], query.dataUpdatedAt, now);
+    if (query.isError || isStale) {
+      const time = formatter.formatRecentTime(updatedAt, now);
       return t('market.status.lastUpdated', { time });
     }
     return describeTradingStatus(market, now, t, formatter);

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { mergeClassNames } from '@/lib/theme/mergeClassNames';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_SIZES } from '@/lib/theme/tokens';
@@ -28,6 +29,7 @@ export function SheetTextField({
 }: SheetTextFieldProps): ReactElement {
   const { colors, mode } = useTheme();
   const isLarge = size === 'large';
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text aria-hidden className="px-1 font-medium text-sm text-secondary">
@@ -59,7 +61,7 @@ export function SheetTextField({
         {suffix}
       </View>
       {error ? (
-        <Text role="alert" aria-live="polite" className="px-1 text-sm text-danger">
+        <Text role="alert" className="px-1 text-sm text-danger">
           {error}
         </Text>
       ) : null}

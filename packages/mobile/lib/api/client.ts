@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { paths } from './schema';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export type ApiClient = Client<paths>;
 

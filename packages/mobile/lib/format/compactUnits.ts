@@ -1,51 +1,51 @@
-import type { Language } from "./languages";
+import type { Language } from './languages';
 
 type CompactUnit = readonly [divisor: number, suffix: string];
 
 /** Largest first. Hermes on iOS has no compact notation, so the units are listed here. */
 const COMPACT_UNITS: Record<Language, readonly CompactUnit[]> = {
   en: [
-    [1e12, "T"],
-    [1e9, "B"],
-    [1e6, "M"],
-    [1e3, "K"],
+    [1e12, 'T'],
+    [1e9, 'B'],
+    [1e6, 'M'],
+    [1e3, 'K'],
   ],
-  "zh-Hans": [
-    [1e12, "万亿"],
-    [1e8, "亿"],
-    [1e4, "万"],
+  'zh-Hans': [
+    [1e12, '万亿'],
+    [1e8, '亿'],
+    [1e4, '万'],
   ],
-  "zh-Hant": [
-    [1e12, "兆"],
-    [1e8, "億"],
-    [1e4, "萬"],
+  'zh-Hant': [
+    [1e12, '兆'],
+    [1e8, '億'],
+    [1e4, '萬'],
   ],
   ja: [
-    [1e12, "兆"],
-    [1e8, "億"],
-    [1e4, "万"],
+    [1e12, '兆'],
+    [1e8, '億'],
+    [1e4, '万'],
   ],
   ko: [
-    [1e12, "조"],
-    [1e8, "억"],
-    [1e4, "만"],
+    [1e12, '조'],
+    [1e8, '억'],
+    [1e4, '만'],
   ],
   fr: [
-    [1e12, "\u00a0Bn"],
-    [1e9, "\u00a0Md"],
-    [1e6, "\u00a0M"],
-    [1e3, "\u00a0k"],
+    [1e12, '\u00a0Bn'],
+    [1e9, '\u00a0Md'],
+    [1e6, '\u00a0M'],
+    [1e3, '\u00a0k'],
   ],
   es: [
-    [1e12, "\u00a0B"],
-    [1e9, "\u00a0mil\u00a0M"],
-    [1e6, "\u00a0M"],
-    [1e3, "\u00a0mil"],
+    [1e12, '\u00a0B'],
+    [1e9, '\u00a0mil\u00a0M'],
+    [1e6, '\u00a0M'],
+    [1e3, '\u00a0mil'],
   ],
   de: [
-    [1e12, "\u00a0Bio."],
-    [1e9, "\u00a0Mrd."],
-    [1e6, "\u00a0Mio."],
+    [1e12, '\u00a0Bio.'],
+    [1e9, '\u00a0Mrd.'],
+    [1e6, '\u00a0Mio.'],
   ],
 };
 
@@ -57,9 +57,7 @@ export function scaleToCompactUnit(
   language: Language,
 ): { scaledValue: number; suffix: string } {
   const roundedValue = Number(value.toPrecision(SIGNIFICANT_DIGITS));
-  const unit = COMPACT_UNITS[language].find(
-    ([divisor]) => Math.abs(roundedValue) >= divisor,
-  );
-  const [divisor, suffix] = unit ?? [1, ""];
+  const unit = COMPACT_UNITS[language].find(([divisor]) => Math.abs(roundedValue) >= divisor);
+  const [divisor, suffix] = unit ?? [1, ''];
   return { scaledValue: roundedValue / divisor, suffix };
 }

@@ -1,27 +1,27 @@
-import { isSameDay } from "date-fns/isSameDay";
+import { isSameDay } from 'date-fns/isSameDay';
 
-import type { AppLocale } from "./languages";
+import type { AppLocale } from './languages';
 
 const DATE_STYLES = {
-  time: { hour: "numeric", minute: "2-digit" },
-  weekdayTime: { weekday: "short", hour: "numeric", minute: "2-digit" },
-  monthDay: { month: "short", day: "numeric" },
+  time: { hour: 'numeric', minute: '2-digit' },
+  weekdayTime: { weekday: 'short', hour: 'numeric', minute: '2-digit' },
+  monthDay: { month: 'short', day: 'numeric' },
   monthDayTime: {
-    month: "short",
-    day: "numeric",
-    hour: "numeric",
-    minute: "2-digit",
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
   },
-  month: { month: "short" },
-  monthYear: { year: "numeric", month: "short" },
-  year: { year: "numeric" },
-  date: { year: "numeric", month: "short", day: "numeric" },
+  month: { month: 'short' },
+  monthYear: { year: 'numeric', month: 'short' },
+  year: { year: 'numeric' },
+  date: { year: 'numeric', month: 'short', day: 'numeric' },
   dateTime: {
-    year: "numeric",
-    month: "short",
-    day: "numeric",
-    hour: "numeric",
-    minute: "2-digit",
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
   },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -32,11 +32,7 @@ type DateValue = string | number;
 
 export interface DateFormatter {
   /** Formats a point in time, in `timeZone` or else in the device's time zone. */
-  formatInstant: (
-    instant: DateValue,
-    style: DateStyle,
-    timeZone?: string,
-  ) => string;
+  formatInstant: (instant: DateValue, style: DateStyle, timeZone?: string) => string;
   /** Formats a date (`2009-03-09`, or 00:00 UTC of it) as the same day in every time zone. */
   formatCalendarDate: (date: DateValue, style?: DateStyle) => string;
   /** Formats the time of `instant`, with its date when that differs from the date of `now`. */
@@ -46,11 +42,7 @@ export interface DateFormatter {
 export function createDateFormatter({ tag }: AppLocale): DateFormatter {
   const intlFormats = new Map<string, Intl.DateTimeFormat>();
 
-  function formatInstant(
-    instant: DateValue,
-    style: DateStyle,
-    timeZone?: string,
-  ): string {
+  function formatInstant(instant: DateValue, style: DateStyle, timeZone?: string): string {
     // A format keeps the time zone of its creation, and the device's zone changes on a trip.
     const cacheKey = `${style}/${timeZone ?? new Date().getTimezoneOffset()}`;
     let intlFormat = intlFormats.get(cacheKey);
@@ -66,9 +58,8 @@ export function createDateFormatter({ tag }: AppLocale): DateFormatter {
 
   return {
     formatInstant,
-    formatCalendarDate: (date, style = "date") =>
-      formatInstant(date, style, "UTC"),
+    formatCalendarDate: (date, style = 'date') => formatInstant(date, style, 'UTC'),
     formatRecentTime: (instant, now) =>
-      formatInstant(instant, isSameDay(instant, now) ? "time" : "monthDayTime"),
+      formatInstant(instant, isSameDay(instant, now) ? 'time' : 'monthDayTime'),
   };
 }

@@ -1,6 +1,6 @@
-import { createDateFormatter, type DateFormatter } from "./dates";
-import type { AppLocale } from "./languages";
-import { createNumberFormatter, type NumberFormatter } from "./numbers";
+import { createDateFormatter, type DateFormatter } from './dates';
+import type { AppLocale } from './languages';
+import { createNumberFormatter, type NumberFormatter } from './numbers';
 
 export type Formatter = AppLocale & NumberFormatter & DateFormatter;
 

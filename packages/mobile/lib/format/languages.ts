@@ -1,25 +1,16 @@
-export const LANGUAGES = [
-  "en",
-  "zh-Hans",
-  "zh-Hant",
-  "ja",
-  "ko",
-  "fr",
-  "es",
-  "de",
-] as const;
+export const LANGUAGES = ['en', 'zh-Hans', 'zh-Hant', 'ja', 'ko', 'fr', 'es', 'de'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
-  en: "English",
-  "zh-Hans": "简体中文",
-  "zh-Hant": "繁體中文",
-  ja: "日本語",
-  ko: "한국어",
-  fr: "Français",
-  es: "Español",
-  de: "Deutsch",
+  en: 'English',
+  'zh-Hans': '简体中文',
+  'zh-Hant': '繁體中文',
+  ja: '日本語',
+  ko: '한국어',
+  fr: 'Français',
+  es: 'Español',
+  de: 'Deutsch',
 };
 
 export interface DeviceLocale {
@@ -35,27 +26,25 @@ export interface AppLocale {
   tag: string;
 }
 
-const TRADITIONAL_CHINESE_REGIONS = ["TW", "HK", "MO"];
+const TRADITIONAL_CHINESE_REGIONS = ['TW', 'HK', 'MO'];
 
 function findLanguage(locale: DeviceLocale): Language | undefined {
-  if (locale.languageCode !== "zh") {
+  if (locale.languageCode !== 'zh') {
     return LANGUAGES.find((language) => language === locale.languageCode);
   }
   const isTraditional = locale.languageScriptCode
-    ? locale.languageScriptCode === "Hant"
-    : TRADITIONAL_CHINESE_REGIONS.includes(locale.languageRegionCode ?? "");
-  return isTraditional ? "zh-Hant" : "zh-Hans";
+    ? locale.languageScriptCode === 'Hant'
+    : TRADITIONAL_CHINESE_REGIONS.includes(locale.languageRegionCode ?? '');
+  return isTraditional ? 'zh-Hant' : 'zh-Hans';
 }
 
 /** `deviceLocales` is in the user's order of preference. */
 export function resolveLocale(
-  setting: Language | "system",
+  setting: Language | 'system',
   deviceLocales: readonly DeviceLocale[],
 ): AppLocale {
   const language =
-    setting === "system"
-      ? (deviceLocales.map(findLanguage).find(Boolean) ?? "en")
-      : setting;
+    setting === 'system' ? (deviceLocales.map(findLanguage).find(Boolean) ?? 'en') : setting;
   const region = deviceLocales.find(
     (locale) => findLanguage(locale) === language,
   )?.languageRegionCode;

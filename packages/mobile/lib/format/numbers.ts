@@ -1,7 +1,7 @@
 import { scaleToCompactUnit } from './compactUnits';
 import type { AppLocale } from './languages';
 
-export const MISSING_VALUE = '—';
+const MISSING_VALUE = '—';
 const MINUS_SIGN = '−';
 const PENCE = 'GBp';
 const ZERO_DECIMAL_CURRENCIES = ['JPY', 'KRW'];

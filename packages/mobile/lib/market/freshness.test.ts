@@ -1,6 +1,6 @@
 import { createMarketState } from '@/test/fakes/marketFixtures';
 
-import { getRefreshInterval, isMarketStale } from './freshness';
+import { getFreshness, getRefreshInterval } from './freshness';
 
 const now = Date.parse('2026-03-04T12:30:00Z');
 const closedMarket = createMarketState({
@@ -20,5 +20,11 @@ it.each([
   ['2026-03-03T12:31:00Z', false],
   ['2026-03-03T12:29:00Z', true],
 ])('reads data confirmed at %s as stale: %p', (updatedAt, expected) => {
-  expect(isMarketStale(createMarketState({ updatedAt }), now)).toBe(expected);
+  expect(getFreshness([createMarketState({ updatedAt })], now, now).isStale).toBe(expected);
+});
+
+it('dates cached rows by their own fetch when the market state is newer', () => {
+  const fetchedAt = Date.parse('2026-03-01T12:00:00Z');
+  const state = createMarketState({ updatedAt: '2026-03-04T12:29:00Z' });
+  expect(getFreshness([state], fetchedAt, now)).toEqual({ updatedAt: fetchedAt, isStale: true });
 });

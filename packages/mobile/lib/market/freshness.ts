@@ -1,11 +1,25 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Market, MarketState, Snapshot } from '@/lib/api/types';
 
 export const REFRESH_INTERVAL_MS = 60_000;
-const DAY_MS = 24 * 60 * 60_000;
 
-/** Applies the 24-hour rule on the device too, since a cached `isStale` ages. */
-export function isMarketStale({ isStale, updatedAt }: MarketState, now: number): boolean {
-  return isStale || (updatedAt !== null && now - Date.parse(updatedAt) > DAY_MS);
+/**
+ * Returns when rows fetched at `fetchedAt` were last confirmed, and whether they are stale.
+ * `states` can come from a later response than the rows.
+ */
+export function getFreshness(
+  states: readonly MarketState[],
+  fetchedAt: number,
+  now: number,
+): { updatedAt: number; isStale: boolean } {
+  const confirmationTimes = states.flatMap(({ updatedAt }) =>
+    updatedAt ? Date.parse(updatedAt) : [],
+  );
+  const updatedAt = Math.min(fetchedAt, ...confirmationTimes);
+  // The 24-hour rule applies on the device too, since a cached `isStale` ages.
+  const isStale = states.some((state) => state.isStale) || now - updatedAt > millisecondsInDay;
+  return { updatedAt, isStale };
 }
 
 /** Returns 60 s while any of `states` is open, else the time until the first of them opens. */
@@ -13,7 +27,7 @@ export function getRefreshInterval(states: readonly MarketState[], now: number):
   const delays = states.map(({ status, nextStatusChangeAt }) =>
     status === 'open' ? 0 : Date.parse(nextStatusChangeAt) - now,
   );
-  return Math.max(REFRESH_INTERVAL_MS, Math.min(DAY_MS, ...delays));
+  return Math.max(REFRESH_INTERVAL_MS, Math.min(millisecondsInDay, ...delays));
 }
 
 /** Returns the markets whose hours `snapshots` follow. The global map counts only as a last resort. */

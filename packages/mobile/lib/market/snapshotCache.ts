@@ -42,7 +42,7 @@ export function cacheSnapshots(timeFrame: TimeFrame, snapshots: Snapshot[]): Pro
 export function selectMarketSnapshots(
   { securities, returns }: MarketData,
   timeFrame: TimeFrame,
-  isIncluded: (security: Snapshot) => boolean,
+  isIncluded: (security: Snapshot) => boolean = () => true,
 ): Snapshot[] {
   return securities.flatMap((security, index) =>
     isIncluded(security)

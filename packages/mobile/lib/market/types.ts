@@ -1,4 +1,4 @@
-import type { MarketReturns, Snapshot } from "@/lib/api/types";
+import type { MarketReturns, Snapshot } from '@/lib/api/types';
 
 /** A market's rows. `securities[i]` and index `i` of each array of `returns` are one security. */
 export interface MarketData {

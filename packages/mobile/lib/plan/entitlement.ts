@@ -1,7 +1,7 @@
-import { addDays } from "date-fns/addDays";
-import { z } from "zod";
+import { addDays } from 'date-fns/addDays';
+import { z } from 'zod';
 
-export const planIdSchema = z.enum(["monthly", "yearly"]);
+export const planIdSchema = z.enum(['monthly', 'yearly']);
 export type PlanId = z.infer<typeof planIdSchema>;
 
 export const entitlementSchema = z.object({
@@ -24,10 +24,7 @@ export const FREE_ENTITLEMENT: Entitlement = {
 
 const RENEWAL_GRACE_DAYS = 35;
 
-export function isEntitlementActive(
-  entitlement: Entitlement,
-  now: number,
-): boolean {
+export function isEntitlementActive(entitlement: Entitlement, now: number): boolean {
   const { isSupporter, expiresAt } = entitlement;
   return isSupporter && expiresAt !== null && Date.parse(expiresAt) > now;
 }

@@ -1,12 +1,12 @@
-import { type ClassValue, clsx } from "clsx";
-import { extendTailwindMerge } from "tailwind-merge";
+import { type ClassValue, clsx } from 'clsx';
+import { extendTailwindMerge } from 'tailwind-merge';
 
-import { RADII } from "./tokens";
+import { RADII } from './tokens';
 
 const mergeTailwindClasses = extendTailwindMerge({
   extend: {
     theme: { borderRadius: Object.keys(RADII) },
-    classGroups: { "font-weight": ["font-regular"] },
+    classGroups: { 'font-weight': ['font-regular'] },
   },
 });
 

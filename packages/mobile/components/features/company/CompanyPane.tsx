@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
@@ -14,6 +13,7 @@ import { NoDataState } from '@/components/shared/NoDataState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMarkets } from '@/hooks/useMarkets';
+import { useRefreshWithPriceSeries } from '@/hooks/usePriceSeries';
 import { useTimeFrame } from '@/hooks/useTimeFrame';
 import { findHomeMarkets } from '@/lib/market/freshness';
 import { getSecurityLabels } from '@/lib/market/securityNames';
@@ -37,11 +37,9 @@ export function CompanyPane({ symbol, onClose }: CompanyPaneProps): ReactElement
   const { timeFrame } = useTimeFrame();
   const { query, security, isUnknown } = useCompany(symbol, timeFrame);
   const markets = useMarkets().data ?? [];
-  const client = useQueryClient();
   const labels = security && getSecurityLabels(security, language);
 
-  const refresh = (): Promise<unknown> =>
-    Promise.all([query.refetch(), client.refetchQueries({ queryKey: ['prices'], type: 'active' })]);
+  const refresh = useRefreshWithPriceSeries(query.refetch);
 
   function renderContent(): ReactElement {
     if (isUnknown) {

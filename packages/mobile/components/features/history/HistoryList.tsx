@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { reverse } from 'd3-array';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { CardList } from '@/components/layout/CardList';
 import type { History } from '@/lib/history/types';
-import { mergeClassNames } from '@/lib/theme/mergeClassNames';
 
 import { SourceCredit } from './SourceCredit';
 
@@ -27,26 +26,16 @@ export function HistoryList<Item>({
 }: HistoryListProps<Item>): ReactElement {
   const newestFirst = useMemo(() => reverse(items), [items]);
   return (
-    <FlashList
-      data={newestFirst}
-      keyExtractor={getKey}
-      ListHeaderComponent={<View className="gap-2.5 px-3 pb-2.5">{header}</View>}
-      ListFooterComponent={
-        <View className="px-3 pb-4 pt-2.5">
+    <CardList
+      items={newestFirst}
+      getKey={getKey}
+      renderRow={renderRow}
+      header={<View className="gap-2.5 pb-2.5">{header}</View>}
+      footer={
+        <View className="pt-2.5">
           <SourceCredit history={history} />
         </View>
       }
-      renderItem={({ item, index }) => (
-        <View
-          className={mergeClassNames(
-            'mx-3 overflow-hidden border-x border-b border-border bg-surface',
-            index === 0 && 'rounded-t-card border-t',
-            index === items.length - 1 && 'rounded-b-card',
-          )}
-        >
-          {renderRow(item)}
-        </View>
-      )}
     />
   );
 }

@@ -10,8 +10,20 @@ import type { Drawdown, History, HistoryYear } from '@/lib/history/types';
 export const PERCENT_DIGITS = 1;
 export const APPROXIMATE_MARK = '≈';
 
+interface HistoryText {
+  formatPct: (changePct: number) => string;
+  formatLevel: (value: number) => string;
+  formatDuration: (startDate: string, endDate: string) => string;
+  formatCloseDate: (close: IndexClose) => string;
+  describeTiming: (drawdown: Drawdown) => string;
+  describeDrawdown: (drawdown: Drawdown) => string;
+  describeYear: (year: HistoryYear) => string;
+  describeClose: (close: IndexClose) => string;
+  getDrawdownName: (drawdown: Drawdown, history: History) => string;
+}
+
 /** Returns the wording that several history screens share. */
-export function useHistoryText() {
+export function useHistoryText(): HistoryText {
   const { t } = useTranslation();
   const { formatCalendarDate, formatChange, formatNumber } = useFormatter();
 

@@ -8,7 +8,7 @@ import { SecurityRow } from '@/components/shared/SecurityRow';
 import { Sparkline } from '@/components/shared/Sparkline';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { usePriceSeries } from '@/hooks/usePriceSeries';
+import { usePriceSeries, useRefreshWithPriceSeries } from '@/hooks/usePriceSeries';
 import type { Snapshot, TimeFrame } from '@/lib/api/types';
 
 interface MoverListProps {
@@ -28,12 +28,13 @@ export function MoverList({
   const { formatCompactNumber } = useFormatter();
   const sparklineWidth = Math.min(160, Math.max(44, useWindowDimensions().width * 0.3 - 64));
   const seriesQuery = usePriceSeries(movers, timeFrame);
+  const refresh = useRefreshWithPriceSeries(onRefresh);
 
   return (
     <CardList
       items={movers}
       getKey={({ symbol }) => symbol}
-      onRefresh={() => Promise.all([onRefresh(), seriesQuery.refetch()])}
+      onRefresh={refresh}
       renderRow={(security, index) => (
         <SecurityRow
           security={security}

@@ -17,13 +17,11 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useLinkOption } from '@/hooks/useLinkParameter';
 import { useMarkets } from '@/hooks/useMarkets';
 import { useTimeFrame } from '@/hooks/useTimeFrame';
-import { MARKET_IDS, TIME_FRAMES } from '@/lib/market/constants';
+import { MARKET_IDS, RANKINGS, TIME_FRAMES } from '@/lib/market/constants';
 import { updateSettings, useSettings } from '@/store/settings';
 
 import { MoverList } from './MoverList';
 import { useMovers } from './useMovers';
-
-const RANKINGS = ['gainers', 'losers', 'mostActive'] as const;
 
 export function MoversScreen(): ReactElement {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useMarketData } from '@/hooks/useMarketData';
 import { useSnapshots } from '@/hooks/useSnapshots';
 import type { Snapshot } from '@/lib/api/types';
-import { getCapWeights } from '@/lib/market/mapData';
 import { selectMarketSnapshots } from '@/lib/market/snapshotCache';
+import { sortByCap } from '@/lib/market/sortByCap';
 import type { MarketData } from '@/lib/market/types';
 import { clearRecentSearches, useRecentSearches } from '@/store/recentSearches';
 import { useSettings } from '@/store/settings';
@@ -22,13 +22,7 @@ import { type ResultActions, ResultsCard } from './ResultsCard';
 const SUGGESTION_COUNT = 8;
 
 function selectLargestMembers(market: MarketData): Snapshot[] {
-  const members = selectMarketSnapshots(market, '1D', () => true);
-  const weights = getCapWeights(members);
-  return members
-    .map((member, index) => ({ member, weight: weights[index] ?? 0 }))
-    .sort((left, right) => right.weight - left.weight)
-    .slice(0, SUGGESTION_COUNT)
-    .map(({ member }) => member);
+  return sortByCap(selectMarketSnapshots(market, '1D')).slice(0, SUGGESTION_COUNT);
 }
 
 /** What the search shows before any text: recent searches, then the current market's largest members. */

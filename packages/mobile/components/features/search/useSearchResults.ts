@@ -48,9 +48,7 @@ export function useSearchResults(text: string): SearchResults {
     enabled: isOffline,
     queryFn: async () => {
       await loadCachedMarkets(client);
-      return getLoadedMarkets(client).flatMap(({ value }) =>
-        selectMarketSnapshots(value, '1D', () => true),
-      );
+      return getLoadedMarkets(client).flatMap(({ value }) => selectMarketSnapshots(value, '1D'));
     },
   });
   const storedResults = useMemo(

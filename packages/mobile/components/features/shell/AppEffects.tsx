@@ -4,6 +4,8 @@ import { useWatchlistSync } from '@/components/features/watchlists/useWatchlistS
 import { useWidgetSync } from '@/components/features/widgets/useWidgetSync';
 import { useLiveEvents } from '@/hooks/useLiveEvents';
 
+import { useDismissSheetsOnLink } from './useDismissSheetsOnLink';
+
 /** Runs the work that belongs to no screen. It is a leaf, so its state changes render nothing else. */
 export function AppEffects(): null {
   useEntitlementSync();
@@ -11,5 +13,6 @@ export function AppEffects(): null {
   useWatchlistSync();
   useWidgetSync();
   useLiveEvents();
+  useDismissSheetsOnLink();
   return null;
 }

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import * as moversHook from '@/components/features/movers/useMovers';
 import { flushStores } from '@/store/persistedStores';
 import { updateSettings } from '@/store/settings';
+import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';
 import { finishAnimations } from '@/test/timers';
 
@@ -65,4 +67,15 @@ it('hides the screen from screen readers while a sheet is open', async () => {
   await fireEvent.press(screen.getByRole('button', { name: /^Time frame/ }));
   await finishAnimations();
   expect(screen.queryByRole('radio', { name: 'Gainers' })).toBeNull();
+});
+
+it('closes an open sheet when a link arrives', async () => {
+  const addListener = jest.spyOn(Linking, 'addEventListener');
+  await renderApp({ route: '/movers' });
+  await pressByRole('button', /^Time frame/);
+  await act(() => {
+    for (const [, listener] of addListener.mock.calls) listener({ url: 'tickertile://movers' });
+  });
+  await finishAnimations();
+  expect(screen.getByRole('radio', { name: 'Gainers' })).toBeOnTheScreen();
 });

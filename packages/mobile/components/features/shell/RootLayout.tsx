@@ -3,26 +3,36 @@ import '@/global.css';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppProviders } from '@/components/layout/AppProviders';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useModalFocusStore } from '@/store/modalFocus';
 
 import { AppEffects } from './AppEffects';
 import { useIsAppReady } from './useIsAppReady';
 
-const MODAL_ROUTE_NAMES = ['paywall', 'legal/[document]'];
+/**
+ * The Paywall only looks like a modal. On iOS a native modal would cover toasts, sheets and any
+ * screen that a link or a notification opens.
+ */
+function getAnimation(
+  routeName: string,
+  isMotionReduced: boolean,
+): 'fade' | 'slide_from_bottom' | 'default' {
+  if (isMotionReduced) return 'fade';
+  return routeName === 'paywall' ? 'slide_from_bottom' : 'default';
+}
 
 function RootStack(): ReactElement {
   const isCoveredBySheet = useModalFocusStore((state) => state.openModalCount > 0);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return (
-    <View className="flex-1" aria-hidden={isCoveredBySheet}>
+    // A collapsable view is created when it becomes hidden, which reattaches the native stack.
+    <View collapsable={false} className="flex-1" aria-hidden={isCoveredBySheet}>
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
-          presentation: MODAL_ROUTE_NAMES.includes(route.name) ? 'fullScreenModal' : 'card',
-          animation: isMotionReduced ? 'fade' : 'default',
+          animation: getAnimation(route.name, isMotionReduced),
         })}
       />
     </View>

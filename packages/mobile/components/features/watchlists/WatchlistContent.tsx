@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Star from 'lucide-react-native/icons/star';
@@ -12,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useRefreshWithPriceSeries } from '@/hooks/usePriceSeries';
 import { getCapWeights } from '@/lib/market/mapData';
 import { mergeClassNames } from '@/lib/theme/mergeClassNames';
 import { sortEntries } from '@/lib/watchlists/entries';
@@ -31,7 +31,6 @@ const MAX_SKELETON_COUNT = 8;
 export function WatchlistContent({ watchlist }: { watchlist: Watchlist }): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormatter();
-  const client = useQueryClient();
   const { view, sortKey, sizeMode } = useWatchlistView();
   const actions = useWatchlistActions();
   const { query, entries, securities, isOutdated } = useWatchlistData(watchlist.symbols);
@@ -44,8 +43,7 @@ export function WatchlistContent({ watchlist }: { watchlist: Watchlist }): React
   const hiddenCount =
     securities && !query.isPending && view !== 'list' ? entries.length - securities.length : 0;
 
-  const refresh = (): Promise<unknown> =>
-    Promise.all([query.refetch(), client.refetchQueries({ queryKey: ['prices'], type: 'active' })]);
+  const refresh = useRefreshWithPriceSeries(query.refetch);
   const addStocks = (): void =>
     actions.runIfEditable(watchlist, () =>
       router.push({ pathname: '/add-stocks/[id]', params: { id: watchlist.id } }),
@@ -122,7 +120,11 @@ export function WatchlistContent({ watchlist }: { watchlist: Watchlist }): React
         isReadOnly={isReadOnly}
         onAddStocks={addStocks}
       />
-      <View className={mergeClassNames('min-h-[260px] flex-1', isOutdated && 'opacity-60')}>
+      {/* In a scroll view, Yoga sizes `flex-1` by its content, and a list would mount every row. */}
+      <View
+        collapsable={false}
+        className={mergeClassNames('h-[260px] grow', isOutdated && 'opacity-60')}
+      >
         <WatchlistSummary query={query} securities={securities} hiddenCount={hiddenCount} />
         {renderView()}
       </View>

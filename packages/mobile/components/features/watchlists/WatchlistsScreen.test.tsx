@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
-import { useWatchlists } from '@/store/watchlists';
+import { addSymbol, useWatchlists } from '@/store/watchlists';
 import { updateWatchlistView } from '@/store/watchlistView';
 import { createFakeApi } from '@/test/fakes/createFakeApi';
 import { createFakeBilling } from '@/test/fakes/createFakeBilling';
@@ -51,6 +52,14 @@ describe('editing', () => {
     await pressByRole('button', 'New watchlist');
     await submitName('   ', 'Create');
     expect(screen.getByText('Enter a name of up to 40 characters.')).toBeOnTheScreen();
+  });
+
+  it('speaks the error of a refused name', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await renderApp({ route: '/watchlists' });
+    await pressByRole('button', 'New watchlist');
+    await submitName('', 'Create');
+    expect(announce).toHaveBeenCalledWith('Enter a name of up to 40 characters.');
   });
 
   it('keeps a renamed list after a restart', async () => {
@@ -170,6 +179,23 @@ describe('limits', () => {
     await renderApp({ route: '/watchlists', isSupporter: true });
     await pressByRole('button', 'New watchlist');
     expect(screen.getByText('Limit reached. You can have 21 watchlists.')).toBeOnTheScreen();
+  });
+
+  it('opens the Paywall for an Undo that would give a free user a sixth symbol', async () => {
+    seedListView({ symbols: ['AAPL', 'MSFT', 'NVDA', 'INTC', 'JPM'] });
+    const app = await renderApp({ route: '/watchlists' });
+    await pressByRole('button', 'Remove AAPL');
+    await act(() => addSymbol(createTestWatchlist(0).id, 'V'));
+    await pressByRole('button', 'Undo');
+    expect(app.getPathname()).toBe('/paywall');
+  });
+
+  it('lets a lapsed user undo a removal from a list of more than five', async () => {
+    seedListView({ symbols: ['AAPL', 'MSFT', 'NVDA', 'INTC', 'JPM', 'V'] });
+    await renderApp({ route: '/watchlists' });
+    await pressByRole('button', 'Remove AAPL');
+    await pressByRole('button', 'Undo');
+    expect(useWatchlists.getState().watchlists[0]?.symbols).toHaveLength(6);
   });
 
   it('lets a lapsed user remove from a first list of more than five', async () => {

@@ -9,6 +9,7 @@ import { showToast } from '@/store/toast';
 import {
   addSymbol,
   deleteWatchlist,
+  getSymbolCount,
   removeSymbol,
   restoreWatchlist,
   useWatchlists,
@@ -51,11 +52,11 @@ export function useWatchlistActions(): WatchlistActions {
     runWithinLimit(isReadOnly(watchlist) ? refusal : 'allowed', 'watchlists', action);
   }
 
-  function addSymbolIfFits(watchlist: Watchlist, symbol: string): void {
-    // It runs again after a purchase, when the plan differs from the plan of this render.
-    const decision = getCurrentPermissions().checkNewSymbol(watchlist.symbols.length);
-    if (decision === 'allowed') addSymbol(watchlist.id, symbol);
-    else runWithinLimit(decision, 'watchlistSize', () => addSymbolIfFits(watchlist, symbol));
+  function addSymbolIfFits(id: string, symbol: string, index?: number): void {
+    // It also runs after a purchase or an Undo, when the plan and the list of this render are old.
+    const decision = getCurrentPermissions().checkNewSymbol(getSymbolCount(id));
+    if (decision === 'allowed') addSymbol(id, symbol, index);
+    else runWithinLimit(decision, 'watchlistSize', () => addSymbolIfFits(id, symbol, index));
   }
 
   function toggleSymbol(watchlist: Watchlist, symbol: string): void {
@@ -63,17 +64,23 @@ export function useWatchlistActions(): WatchlistActions {
     void selectionAsync();
     runIfEditable(watchlist, () => {
       if (symbols.includes(symbol)) removeSymbol(id, symbol);
-      else addSymbolIfFits(watchlist, symbol);
+      else addSymbolIfFits(id, symbol);
     });
   }
 
+  /** A list may return to its earlier size even above the limit, but not grow past both. */
+  function undoSymbolRemoval({ id, symbols }: Watchlist, symbol: string): void {
+    const index = symbols.indexOf(symbol);
+    if (getSymbolCount(id) < symbols.length) addSymbol(id, symbol, index);
+    else addSymbolIfFits(id, symbol, index);
+  }
+
   function removeSymbolWithUndo(watchlist: Watchlist, symbol: string): void {
-    const index = watchlist.symbols.indexOf(symbol);
     runIfEditable(watchlist, () => {
       removeSymbol(watchlist.id, symbol);
       showToast({
         message: t('watchlists.removed', { symbol }),
-        action: { label: t('common.undo'), onPress: () => addSymbol(watchlist.id, symbol, index) },
+        action: { label: t('common.undo'), onPress: () => undoSymbolRemoval(watchlist, symbol) },
       });
     });
   }

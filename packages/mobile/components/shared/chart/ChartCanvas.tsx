@@ -7,7 +7,7 @@ import {
   vec,
 } from '@shopify/react-native-skia';
 import { extent } from 'd3-array';
-import { memo, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { Area, CartesianChart, Line } from 'victory-native';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -47,7 +47,7 @@ export const ChartCanvas = memo(function ChartCanvas({
   width,
   height,
   onScalesChange,
-}: ChartCanvasProps) {
+}: ChartCanvasProps): ReactElement {
   const { colors } = useTheme();
   const data = useMemo(() => points.map(({ x, y }) => ({ x, y })), [points]);
   const domain = useMemo(() => {

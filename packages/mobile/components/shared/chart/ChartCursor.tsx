@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -14,7 +15,13 @@ interface ChartCursorProps {
 }
 
 /** The rule and dot at the selected point. They move on the UI thread, without a render. */
-export function ChartCursor({ index, xPositions, yPositions, color, height }: ChartCursorProps) {
+export function ChartCursor({
+  index,
+  xPositions,
+  yPositions,
+  color,
+  height,
+}: ChartCursorProps): ReactElement {
   const { colors } = useTheme();
   const ruleStyle = useAnimatedStyle(() => ({
     opacity: index.get() === null ? 0 : 1,

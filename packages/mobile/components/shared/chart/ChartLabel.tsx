@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Text } from '@/components/ui/Text';
 
@@ -21,7 +21,14 @@ interface ChartLabelProps {
  * Text at a position, moved sideways where it would leave the chart. It is a native view because
  * Skia's text has no font fallback for CJK.
  */
-export function ChartLabel({ text, x, y, anchor, chartWidth, className }: ChartLabelProps) {
+export function ChartLabel({
+  text,
+  x,
+  y,
+  anchor,
+  chartWidth,
+  className,
+}: ChartLabelProps): ReactElement {
   const [width, setWidth] = useState(0);
   const clampedX = Math.max(width * anchor.x, Math.min(x, chartWidth - width * (1 - anchor.x)));
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ChartLabel } from './ChartLabel';
@@ -27,7 +28,7 @@ export function ChartLabels({
   scales,
   width,
   height,
-}: ChartLabelsProps) {
+}: ChartLabelsProps): ReactElement {
   return (
     <View className="pointer-events-none absolute inset-0" aria-hidden>
       {xLabels?.map(({ value, text }) => (

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -33,7 +33,7 @@ export function LineChart({
   describePoint,
   onSelectionChange,
   ...content
-}: LineChartProps) {
+}: LineChartProps): ReactElement {
   const { points, markers } = content;
   const [width, setWidth] = useState(0);
   const [scales, setScales] = useState<ChartScales>();

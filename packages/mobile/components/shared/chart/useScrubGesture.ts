@@ -1,5 +1,9 @@
 import { selectionAsync } from 'expo-haptics';
-import { useCompetingGestures, usePanGesture } from 'react-native-gesture-handler';
+import {
+  type ComposedGesture,
+  useCompetingGestures,
+  usePanGesture,
+} from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -28,7 +32,7 @@ export function useScrubGesture({
   snapIndexes,
   cursorIndex,
   onSelectionChange,
-}: ScrubOptions) {
+}: ScrubOptions): ComposedGesture {
   const lastHapticX = useSharedValue(-Infinity);
 
   function selectPoint({ x }: { x: number }): void {
