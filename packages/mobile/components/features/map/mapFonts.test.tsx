@@ -8,7 +8,7 @@ test('a font that fails to load offers a retry that draws the map', async () => 
   jest.spyOn(Skia.Data, 'fromURI').mockRejectedValueOnce(new Error('Out of memory'));
   await renderApp();
 
-  await fireEvent.press(screen.getByRole('button'));
+  await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByTestId('heat-map')).toBeOnTheScreen();
 });
