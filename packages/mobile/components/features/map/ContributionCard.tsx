@@ -35,6 +35,8 @@ const KINDS = {
 interface ContributionCardProps {
   kind: keyof typeof KINDS;
   contributions: readonly Contribution[];
+  /** The magnitude that takes a full bar, which both cards share. */
+  fullBarPoints: number;
   data: MapData;
   className?: string;
   onSelectSecurity: (security: Snapshot) => void;
@@ -49,6 +51,7 @@ function getFractionDigits(largestPoints: number): number {
 export function ContributionCard({
   kind,
   contributions,
+  fullBarPoints,
   data,
   className,
   onSelectSecurity,
@@ -82,7 +85,7 @@ export function ContributionCard({
           </Text>
           <View
             className={KINDS[kind].barClassName}
-            style={{ width: (MAX_BAR_WIDTH * points) / largestPoints }}
+            style={{ width: (MAX_BAR_WIDTH * Math.abs(points)) / fullBarPoints }}
           />
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-1">

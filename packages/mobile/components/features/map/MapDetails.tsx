@@ -31,6 +31,9 @@ export const MapDetails = memo(function MapDetails(props: MapDetailsProps): Reac
   const { caps, changes } = scene.values;
   const { memberIndexes, groups, zoomPath } = scene.geometry.layout;
   const contributions = rankContributions(caps, changes, memberIndexes);
+  const fullBarPoints = Math.max(
+    ...CONTRIBUTION_KINDS.map((kind) => Math.abs(contributions[kind][0]?.points ?? 0)),
+  );
   const hasFunds = scene.data.securities.every(isFund);
 
   return (
@@ -42,6 +45,7 @@ export const MapDetails = memo(function MapDetails(props: MapDetailsProps): Reac
             key={kind}
             kind={kind}
             contributions={contributions[kind]}
+            fullBarPoints={fullBarPoints}
             data={scene.data}
             className={isLargeText ? undefined : 'flex-1'}
             onSelectSecurity={onSelectSecurity}
