@@ -66,6 +66,15 @@ export function describeAndroidProject(projectDirectory: string): void {
       }
     });
 
+    it('keeps the configuration screen through a rotation', async () => {
+      const { activity = [] } = await readApplication();
+      const screen = activity.find((other) =>
+        JSON.stringify(other).includes('APPWIDGET_CONFIGURE'),
+      );
+
+      assert.match(screen?.$['android:configChanges'] ?? '', /orientation\|screenSize/);
+    });
+
     it('declares the Quick Settings tile, which only the system can bind', async () => {
       const { service = [] } = await readApplication();
       const tile = service.find((other) => JSON.stringify(other).includes('action.QS_TILE'));

@@ -73,6 +73,10 @@ export function describeIosProject(projectDirectory: string): void {
       assert.deepEqual(entitlements[APP_GROUPS_KEY], [appGroup]);
     });
 
+    it("declares the app's reason for using the App Group's UserDefaults", () => {
+      assert.match(readText(iosDirectory, 'Tickertile/PrivacyInfo.xcprivacy'), /1C8F\.1/);
+    });
+
     it('gives the app the iCloud key-value store and no iCloud Drive container', () => {
       const keys = [
         ...Object.keys(readPlist(APP_TARGET_NAME, 'CODE_SIGN_ENTITLEMENTS')),

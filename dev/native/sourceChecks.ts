@@ -75,6 +75,12 @@ describe('the widget extension', () => {
     assert.deepEqual(findInExtension(/presetId: "(.*)"/g), [LOCK_SCREEN_PRESET.id]);
   });
 
+  it("recognizes a numeric code by the app's pattern", () => {
+    const [pattern] = findInExtension(/let numericCodePattern = #"(.*)"#/g);
+
+    assert.ok(readText(APP_DIRECTORY, 'lib/market/securityNames.ts').includes(`/${pattern}/`));
+  });
+
   it('uses exactly the native strings of the catalog', () => {
     const catalogKeys = Object.entries(native).flatMap(([group, texts]) =>
       Object.keys(texts).map((name) => `${group}.${name}`),

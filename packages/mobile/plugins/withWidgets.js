@@ -1,4 +1,10 @@
-const { withFinalizedMod, withPlugins, XML } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withFinalizedMod,
+  withPlugins,
+  XML,
+} = require('expo/config-plugins');
 const path = require('node:path');
 
 const { androidProviders, appGroup } = require('../widgets/nativeNames.json');
@@ -31,6 +37,17 @@ const withAppGroup = (config) => ({
       ...config.ios?.entitlements,
       'com.apple.security.application-groups': [appGroup],
     },
+    // App Store review requires a declared reason for using the App Group's UserDefaults.
+    privacyManifests: {
+      ...config.ios?.privacyManifests,
+      NSPrivacyAccessedAPITypes: [
+        ...(config.ios?.privacyManifests?.NSPrivacyAccessedAPITypes ?? []),
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
   },
 });
 
@@ -58,6 +75,24 @@ const withProviderAttributes = (config) =>
   ]);
 
 /**
+ * Keeps Android from recreating the configuration screen, and so resetting its options, on a
+ * rotation or a change of appearance.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withConfigurationActivity = (config) =>
+  withAndroidManifest(config, (modConfig) => {
+    const { activity = [] } = AndroidConfig.Manifest.getMainApplicationOrThrow(
+      modConfig.modResults,
+    );
+    const { $: attributes } = activity.find(
+      ({ $ }) => $['android:name'] === '.WidgetConfigurationActivity',
+    );
+    attributes['android:configChanges'] =
+      'keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize';
+    return modConfig;
+  });
+
+/**
  * Adds the iOS widget extension, the Android widgets and the Quick Settings tile.
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
@@ -66,6 +101,8 @@ module.exports = (config) =>
     withAppGroup,
     withWidgetStrings,
     '@bacons/apple-targets',
+    // Manifest mods run in reverse order, and the next plugin declares the activity.
+    withConfigurationActivity,
     ['react-native-android-widget', { widgets: ANDROID_WIDGETS }],
     withProviderAttributes,
     withQuickSettingsTile,
