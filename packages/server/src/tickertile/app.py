@@ -63,7 +63,9 @@ def create_app(
     if settings.operator_token:
         app.include_router(imports.router)
     add_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware, exempt_paths={"/imports"})
+    app.add_middleware(
+        BodyLimitMiddleware, max_bytes_by_path={"/imports": imports.MAX_UPLOAD_BYTES}
+    )
     if settings.cors_origin_regex:
         app.add_middleware(
             CORSMiddleware,

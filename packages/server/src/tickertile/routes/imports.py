@@ -9,17 +9,16 @@ from fastapi import APIRouter, Depends, Query, Request
 from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from starlette.datastructures import UploadFile
-from starlette.types import Message
 
 from tickertile.errors import InvalidInputError, UnauthorizedError
-from tickertile.importers.errors import MAX_FILE_BYTES, FileTooLargeError
+from tickertile.importers.errors import MAX_FILE_BYTES
 from tickertile.importers.options import ImportOptions, parse_column_mappings
 from tickertile.importers.report import ImportReport
 from tickertile.routes.dependencies import DatabaseDependency, NowDependency, SettingsDependency
 from tickertile.schemas.imports import ImportParameters, ImportResult
 from tickertile.services.imports import import_file
 
-_MAX_BODY_BYTES = MAX_FILE_BYTES + 10_000  # Leaves room for the multipart framing.
+MAX_UPLOAD_BYTES = MAX_FILE_BYTES + 10_000  # Leaves room for the multipart framing.
 _CHUNK_BYTES = 1_000_000
 _FILE_SCHEMA = {
     "type": "object",
@@ -79,7 +78,7 @@ async def create_import(
 
     async with aiofiles.tempfile.TemporaryDirectory() as directory:
         path = Path(directory) / "upload"
-        await _save_upload(_limit_body(request), path)
+        await _save_upload(request, path)
         report = await run_in_threadpool(run_import, path)
     return ImportResult(
         is_dry_run=options.dry_run,
@@ -88,23 +87,6 @@ async def create_import(
         warnings=report.describe_warnings(),
         notes=report.notes,
     )
-
-
-def _limit_body(request: Request) -> Request:
-    """Refuse an oversized body by its declared length, or as soon as a chunked one exceeds it."""
-    if int(request.headers.get("content-length", 0)) > _MAX_BODY_BYTES:
-        raise FileTooLargeError("The upload")
-    byte_count = 0
-
-    async def receive_message() -> Message:
-        nonlocal byte_count
-        message = await request.receive()
-        byte_count += len(message.get("body", b""))
-        if byte_count > _MAX_BODY_BYTES:
-            raise FileTooLargeError("The upload")
-        return message
-
-    return Request(request.scope, receive_message)
 
 
 async def _save_upload(request: Request, path: Path) -> None:
