@@ -52,7 +52,7 @@ def create_feed_router(simulation: Simulation, board: QuoteBoard, clock: Clock) 
 
     @router.get("/exchange-rates")
     def get_exchange_rates() -> contract.ExchangeRatesDocument:
-        return contract.ExchangeRatesDocument(is_simulated=True, units_per_usd=UNITS_PER_USD)
+        return contract.ExchangeRatesDocument(is_simulated=True, units_per_usd=dict(UNITS_PER_USD))
 
     @router.get("/closes")
     def get_closes(symbols: str, since: date) -> contract.ClosesDocument:

@@ -95,6 +95,16 @@ def test_splits_are_requested_as_far_back_as_the_closes(feed_server: FakeFeedSer
     assert feed_server.list_queries("/splits")[-1] == {"since": "2015-11-17"}
 
 
+def test_unknown_exchange_rate_does_not_hold_back_the_quotes(
+    jobs: FeedJobs, feed_server: FakeFeedServer, client: TestClient
+) -> None:
+    feed_server.replies["/exchange-rates"] = {"unitsPerUsd": {"JPY": None}}
+
+    jobs.poll_quotes()
+
+    assert get_snapshot(client, "BRK.B")["price"] == 510
+
+
 def test_catalog_is_requested_again_only_when_due(
     jobs: FeedJobs, feed_server: FakeFeedServer, clock: FixedClock
 ) -> None:

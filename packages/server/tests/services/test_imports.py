@@ -5,7 +5,7 @@ from typing import Any, Protocol
 import pytest
 from fastapi.testclient import TestClient
 
-from tests.helpers import NOW, get_field_by_symbol
+from tests.helpers import NOW, Ingest, get_field_by_symbol
 from tests.importers.parsing import write_file
 from tickertile.database import Database
 from tickertile.domain.markets import MarketId
@@ -82,6 +82,54 @@ def test_an_older_file_never_replaces_newer_values(
     assert get_field_by_symbol(client, "price") == {"ACME": 102, "BOLT": 50, "CORE": 20}
     assert get_field_by_symbol(client, "marketCap")["ACME"] == 5e9
     assert "the stored members are newer" in report.warnings[0]
+
+
+def test_an_undated_price_is_not_measured_against_another_undated_file(
+    run_import: RunImport, client: TestClient
+) -> None:
+    run_import("symbol,price,change_percent\nACME,130,2\n")
+
+    run_import("symbol,price,change_percent\nACME,350,\n")
+
+    assert get_field_by_symbol(client, "changePct") == {"ACME": None}
+
+
+def test_an_undated_price_is_measured_against_a_dated_close(
+    run_import: RunImport, client: TestClient
+) -> None:
+    run_import("symbol,price\nACME,100\n", as_of=date(2026, 3, 3))
+
+    run_import("symbol,price\nACME,102\n")
+
+    assert get_field_by_symbol(client, "changePct") == {"ACME": 2}
+
+
+@pytest.mark.parametrize(("header", "field"), [("P/E", "pe"), ("Dividend Yield", "divYield")])
+def test_an_emptied_ratio_becomes_unknown(
+    run_import: RunImport, client: TestClient, header: str, field: str
+) -> None:
+    run_import(f"symbol,price,{header}\nACME,30,5\nBOLT,10,4\n", as_of=date(2026, 2, 2))
+
+    run_import(f"symbol,price,{header}\nACME,20,-\nBOLT,10,4\n")
+
+    assert get_field_by_symbol(client, field) == {"ACME": None, "BOLT": 4}
+
+
+def test_an_older_file_clears_no_ratio(run_import: RunImport, client: TestClient) -> None:
+    run_import("symbol,price,P/E\nACME,30,5\nBOLT,10,4\n")
+
+    run_import("symbol,price,P/E\nACME,20,-\nBOLT,10,4\n", as_of=date(2026, 2, 2))
+
+    assert get_field_by_symbol(client, "pe") == {"ACME": 5, "BOLT": 4}
+
+
+def test_a_simulated_rate_never_converts_an_imported_cap(
+    run_import: RunImport, ingest: Ingest
+) -> None:
+    ingest(is_simulated=True, units_per_usd={"JPY": 150})
+
+    with pytest.raises(ImportFileError, match="import rates"):
+        run_import("symbol,Market Cap (USD)\n7203.T,300B\n", market=MarketId.GLOBAL)
 
 
 def test_holdings_set_members_and_keep_caps_and_names(

@@ -158,7 +158,7 @@ class SplitsDocument(FeedDocument):
 
 
 class ExchangeRatesDocument(FeedDocument):
-    units_per_usd: dict[str, float]
+    units_per_usd: dict[str, float | None]
 
 
 class IntradayDocument(FeedDocument):

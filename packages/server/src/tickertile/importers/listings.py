@@ -47,6 +47,7 @@ def parse_listings(
     day = resolve_date(table, options, now, report)
     batch = Batch(
         as_of=convert_to_time(day, now),
+        is_date_assumed=day is None,
         listings=read_descriptions(table, symbols, market_id, report),
         membership=Membership(
             market_id=market_id, symbols=symbols, allows_mass_removal=options.replace
@@ -125,6 +126,8 @@ def _read_figures(
         value if factor and currency != PENCE else None
         for value, factor, currency in zip(eps, price_factors, currencies, strict=True)
     ]
+    ratios_by_field = {"eps_ttm": pe, "eps_ntm": forward_pe, "dividend_per_share": yields}
+    cleared_fields = _list_cleared_fields(ratios_by_field, len(listings))
     listings = [
         replace(
             listing,
@@ -140,8 +143,20 @@ def _read_figures(
             high52=highs[index],
             low52=lows[index],
             avg_volume30=average_volumes[index],
+            cleared_fields=cleared_fields[index],
         )
         for index, listing in enumerate(listings)
     ]
     changes = read_changes(table, prices, options, report)
     return listings, build_quotes(symbols, convert_prices(prices), volumes, changes, times)
+
+
+def _list_cleared_fields(
+    ratios_by_field: dict[str, Values], row_count: int
+) -> list[frozenset[str]]:
+    """Screeners leave the P/E of a loss empty, and the yield of a canceled dividend."""
+    filled_columns = {field: ratios for field, ratios in ratios_by_field.items() if any(ratios)}
+    return [
+        frozenset(field for field, ratios in filled_columns.items() if ratios[index] is None)
+        for index in range(row_count)
+    ]

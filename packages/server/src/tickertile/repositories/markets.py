@@ -71,6 +71,8 @@ def save_exchange_rates(
     return len(session.scalars(upsert.returning(ExchangeRateRow.currency)).all())
 
 
-def load_exchange_rates(session: Session) -> dict[str, float]:
-    rows = session.execute(select(ExchangeRateRow.currency, ExchangeRateRow.units_per_usd))
-    return {row.currency: row.units_per_usd for row in rows}
+def load_exchange_rates(session: Session, *, includes_simulated: bool = True) -> dict[str, float]:
+    statement = select(ExchangeRateRow.currency, ExchangeRateRow.units_per_usd)
+    if not includes_simulated:
+        statement = statement.where(~ExchangeRateRow.is_simulated)
+    return {row.currency: row.units_per_usd for row in session.execute(statement)}

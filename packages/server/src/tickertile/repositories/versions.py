@@ -18,7 +18,7 @@ def get_data_version(session: Session) -> DataVersion:
 
 
 def increment_data_version(session: Session) -> int:
-    """Return the next version. Its row lock makes writers of market data take turns."""
+    """Return the next version. Its row lock serializes the writers of market data."""
     statement = update(DataVersionRow).values(version=DataVersionRow.version + 1)
     return session.scalars(statement.returning(DataVersionRow.version)).one()
 

@@ -127,7 +127,7 @@ def sync_quotes(session: Session, feed: Feed, now: datetime) -> IngestionReport:
         is_simulated=document.is_simulated,
         splits=_fetch_splits(feed, document, _get_split_start(session, now)),
         quotes=quotes,
-        units_per_usd=rates.units_per_usd,
+        units_per_usd={code: rate for code, rate in rates.units_per_usd.items() if rate},
         confirmed_market_ids=market_ids,
     )
     report = ingest_batch(session, batch, now)

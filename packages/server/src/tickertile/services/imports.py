@@ -51,7 +51,7 @@ def _import_listings(
 ) -> None:
     if options.market is None:
         raise InvalidInputError("An import of listings needs --market.")
-    units_per_usd = load_exchange_rates(session)
+    units_per_usd = load_exchange_rates(session, includes_simulated=False)
     batch = parse_listings(table, options.market, units_per_usd, options, now, report)
     try:
         result = _ingest(session, batch, now, report)

@@ -42,6 +42,8 @@ class Listing:
     ps: float | None = None
     pb: float | None = None
     dividend_yield_pct: float | None = None
+    # The per-share fields whose stored value is obsolete if this listing is newer and lacks one.
+    cleared_fields: frozenset[str] = frozenset()
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)
@@ -88,6 +90,8 @@ class Batch:
     """Data from one source. Listings and members create securities; other rows need one."""
 
     as_of: datetime
+    # The source states no date, so its prices may be from another day than the stored ones.
+    is_date_assumed: bool = False
     is_simulated: bool = False
     listings: Sequence[Listing] = ()
     # Listings then only supply values that are unknown, as suits a fund's holdings file.

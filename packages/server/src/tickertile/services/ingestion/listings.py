@@ -1,5 +1,6 @@
 """Merging of partial listings into the stored ones."""
 
+from collections.abc import Iterable
 from dataclasses import replace
 from datetime import datetime
 from typing import Any
@@ -59,7 +60,14 @@ def _list_changes(
 
     fills_gaps_only = batch.fills_gaps_only
     changes = _merge_group(stored, profile, "profile_as_of", batch.as_of, fills_gaps_only)
-    changes |= _merge_group(stored, fundamentals, "fundamentals_as_of", priced_at, fills_gaps_only)
+    changes |= _merge_group(
+        stored,
+        fundamentals,
+        "fundamentals_as_of",
+        priced_at,
+        fills_gaps_only,
+        listing.cleared_fields,
+    )
     market_cap = {"market_cap": keep_positive(listing.market_cap)}
     if merged := _merge_group(stored, market_cap, "market_cap_as_of", priced_at, fills_gaps_only):
         changes |= merged | {"market_cap_price": quote and quote.price / split_factor}
@@ -67,7 +75,12 @@ def _list_changes(
 
 
 def _merge_group(
-    stored: StoredListing, values: Values, as_of_column: str, as_of: datetime, fills_gaps_only: bool
+    stored: StoredListing,
+    values: Values,
+    as_of_column: str,
+    as_of: datetime,
+    fills_gaps_only: bool,
+    cleared_fields: Iterable[str] = (),
 ) -> Values:
     """Return the values to write: all known ones if they are newer, else those that fill gaps."""
     known_values = {name: value for name, value in values.items() if value is not None}
@@ -76,7 +89,8 @@ def _merge_group(
         return {
             name: value for name, value in known_values.items() if getattr(stored, name) is None
         }
-    return known_values | {as_of_column: as_of} if known_values else {}
+    new_values = dict.fromkeys(cleared_fields) | known_values
+    return new_values | {as_of_column: as_of} if new_values else {}
 
 
 def _read_fundamentals(listing: Listing, price: float | None) -> Values:

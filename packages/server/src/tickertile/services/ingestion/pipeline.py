@@ -52,7 +52,7 @@ def _store_batch(context: IngestionContext, batch: Batch) -> None:
         closing_quotes = ingest_closes(context, batch)
         price_changes += ingest_quotes(context, closing_quotes, reports_outdated=False)
     if batch.quotes:
-        price_changes += ingest_quotes(context, batch.quotes)
+        price_changes += ingest_quotes(context, batch.quotes, is_date_assumed=batch.is_date_assumed)
     if context.symbols_with_outdated_baselines:
         refresh_baselines(context)
     if price_changes:

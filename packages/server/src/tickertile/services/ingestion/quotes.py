@@ -20,7 +20,11 @@ ImpliedCloses = dict[tuple[str, date], CloseRecord]
 
 
 def ingest_quotes(
-    context: IngestionContext, quotes: Sequence[Quote], *, reports_outdated: bool = True
+    context: IngestionContext,
+    quotes: Sequence[Quote],
+    *,
+    reports_outdated: bool = True,
+    is_date_assumed: bool = False,
 ) -> list[PriceChange]:
     """Store the newest quote of each symbol, and return all accepted quotes in time order."""
     latest_quotes = load_latest_quotes(context.session, {quote.symbol for quote in quotes})
@@ -33,11 +37,11 @@ def ingest_quotes(
             if reports_outdated:
                 context.report.skip_row("quote", symbol, "the stored quote is newer")
             continue
-        if previous and previous.trading_date == quote.trading_date:
+        if previous and previous.trading_date == quote.trading_date and not is_date_assumed:
             quote = _complete_quote(quote, previous)
         if quote == previous:
             continue
-        _imply_closes(context, implied_closes, quote, previous)
+        _imply_closes(context, implied_closes, quote, previous, is_date_assumed)
         latest_quotes[symbol] = quote
         previous_price = previous.price if previous else None
         price_changes.append(PriceChange(symbol, previous_price, quote.price, quote.as_of))
@@ -94,8 +98,13 @@ def _imply_closes(
     closes: ImpliedCloses,
     quote: LatestQuote,
     previous: LatestQuote | None,
+    is_date_assumed: bool,
 ) -> None:
-    """Add the closes that a day's first quote implies. They never replace a stored close."""
+    """Add the closes that a day's first quote implies. They never replace a stored close.
+
+    With `is_date_assumed`, the quote's previous close only corrects the last price of the day
+    before. On its own it would become the baseline of prices from other sources.
+    """
     if previous and previous.trading_date == quote.trading_date:
         return
     symbol, exchange = quote.symbol, get_exchange(quote.symbol)
@@ -106,4 +115,5 @@ def _imply_closes(
     if quote.previous_close:
         day = context.calendar.get_previous_trading_date(exchange, quote.trading_date)
         adjusted_through = exchange.get_local_date(quote.as_of)
-        closes[symbol, day] = (symbol, day, adjusted_through, quote.previous_close)
+        if not is_date_assumed or (symbol, day) in closes:
+            closes[symbol, day] = (symbol, day, adjusted_through, quote.previous_close)
