@@ -15,6 +15,7 @@ from tickertile.cli.context import load_settings, open_database
 from tickertile.config import Settings
 from tickertile.database import create_database
 from tickertile.feed.client import create_feed
+from tickertile.garbage_collection import configure_garbage_collection
 from tickertile.migrations import upgrade_database
 from tickertile.push.gorush import create_gorush_sender
 from tickertile.push.sender import PushSender
@@ -69,6 +70,7 @@ def start_worker(push_sender: PushSender | None) -> None:
     from tickertile.worker import create_worker
 
     _configure_logging()
+    configure_garbage_collection()
     settings = load_settings()
     # Every job is transactional, so Ctrl-C can end the process at once, as SIGTERM does.
     signal.signal(signal.SIGINT, signal.SIG_DFL)
@@ -86,6 +88,7 @@ def print_openapi() -> None:
 
 def create_production_app() -> FastAPI:
     _configure_logging()
+    configure_garbage_collection()
     settings = load_settings()
     return create_app(settings, create_database(settings.database_url), create_feed(settings))
 
