@@ -79,16 +79,18 @@ def _load_data(
         }
 
     def get_view(market_id: MarketId) -> MarketView:
-        roster, index_symbol = catalog.rosters[market_id], get_index_symbol(market_id)
-        rates = {code: units_per_usd[code] for code in roster.currencies & units_per_usd.keys()}
+        member_list, index_symbol = catalog.member_lists[market_id], get_index_symbol(market_id)
+        rates = {
+            code: units_per_usd[code] for code in member_list.currencies & units_per_usd.keys()
+        }
         if (
             previous
             and previous.markets[market_id].units_per_usd == rates
-            and quotes.keys().isdisjoint([index_symbol, *roster.symbols])
+            and quotes.keys().isdisjoint([index_symbol, *member_list.symbols])
         ):
             return previous.markets[market_id]
-        members = [securities[symbol] for symbol in roster.symbols]
-        return MarketView(roster, members, securities.get(index_symbol), rates)
+        members = [securities[symbol] for symbol in member_list.symbols]
+        return MarketView(member_list, members, securities.get(index_symbol), rates)
 
     return MarketData(
         data_version=data_version,

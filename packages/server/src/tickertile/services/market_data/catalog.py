@@ -31,7 +31,7 @@ class Profile:
 
 
 @dataclass(frozen=True)
-class Roster:
+class MemberList:
     """The members of a market."""
 
     symbols: list[str]
@@ -45,7 +45,7 @@ class Roster:
 @dataclass(frozen=True, eq=False)
 class Catalog:
     profiles: dict[str, Profile]
-    rosters: dict[MarketId, Roster]
+    member_lists: dict[MarketId, MemberList]
     class_counts: dict[str, int]
 
 
@@ -72,14 +72,14 @@ def build_catalog(
         # A former member can be the old symbol of a renamed company.
         if profile.listing.market_cap and profile.market_ids and not _is_fund(profile)
     )
-    rosters = {
-        market_id: _build_roster(
+    member_lists = {
+        market_id: _build_member_list(
             market_id, [profiles[symbol] for symbol in members.get(market_id, ())], class_groups
         )
         for market_id in MarketId
     }
     class_counts = {symbol: len(group) for symbol, group in class_groups.items()}
-    return Catalog(profiles, rosters, class_counts)
+    return Catalog(profiles, member_lists, class_counts)
 
 
 def is_index(symbol: str) -> bool:
@@ -105,9 +105,9 @@ def _build_profile(listing: StoredListing, market_ids: list[MarketId]) -> Profil
     )
 
 
-def _build_roster(
+def _build_member_list(
     market_id: MarketId, profiles: list[Profile], class_groups: dict[str, frozenset[str]]
-) -> Roster:
+) -> MemberList:
     symbols = [profile.symbol for profile in profiles]
     symbol_set = set(symbols)
     exchanges = {profile.exchange for profile in profiles}
@@ -125,7 +125,7 @@ def _build_roster(
         )
         for profile in profiles
     ]
-    return Roster(
+    return MemberList(
         symbols=symbols,
         exchanges=list(exchanges) or default_exchanges or [US_EXCHANGE],
         currencies={get_major_currency(profile.currency) for profile in profiles},

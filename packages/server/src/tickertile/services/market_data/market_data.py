@@ -48,7 +48,7 @@ class MarketData:
             name=MARKETS[market_id].name,
             region=MARKETS[market_id].region,
             index_level_change_pct=view.get_index_change(TimeFrame.ONE_DAY),
-            constituents=view.roster.symbols,
+            constituents=view.member_list.symbols,
         )
 
     def list_snapshots(self, symbols: Iterable[str], time_frame: TimeFrame) -> list[SnapshotRow]:

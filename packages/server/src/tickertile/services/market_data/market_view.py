@@ -10,7 +10,7 @@ from typing import Any
 
 from tickertile.domain.exchanges import Exchange
 from tickertile.domain.time_frames import TimeFrame
-from tickertile.services.market_data.catalog import Roster
+from tickertile.services.market_data.catalog import MemberList
 from tickertile.services.market_data.securities import (
     TIME_FRAMES,
     Security,
@@ -25,7 +25,7 @@ MOVER_COUNT = 20
 
 @dataclass(frozen=True)
 class MarketView:
-    roster: Roster
+    member_list: MemberList
     members: list[Security]
     stored_index: Security | None
     units_per_usd: Mapping[str, float]
@@ -34,7 +34,7 @@ class MarketView:
 
     @property
     def exchanges(self) -> list[Exchange]:
-        return self.roster.exchanges
+        return self.member_list.exchanges
 
     @cached_property
     def newest_quote_time(self) -> datetime | None:
@@ -76,14 +76,16 @@ class MarketView:
     @cached_property
     def _weights(self) -> list[tuple[Security, float]]:
         """The members that have a cap, with it. Mixed currencies are compared in US dollars."""
-        has_mixed_currencies = len(self.roster.currencies) > 1
+        has_mixed_currencies = len(self.member_list.currencies) > 1
         weights = []
         for member in self.members:
             weight = member.market_cap
             if weight and has_mixed_currencies:
                 weight = convert_to_usd(weight, member.profile.currency, self.units_per_usd)
             if weight:
-                weights.append((member, weight / self.roster.class_counts.get(member.symbol, 1)))
+                weights.append(
+                    (member, weight / self.member_list.class_counts.get(member.symbol, 1))
+                )
         return weights
 
     def list_snapshots(self, time_frame: TimeFrame) -> list[SnapshotRow]:
@@ -92,8 +94,8 @@ class MarketView:
     def build_returns(self) -> dict[str, Any]:
         """Return the fields of `MarketReturns` other than the market's state."""
         return {
-            "membersVersion": self.roster.version,
-            "symbols": self.roster.symbols,
+            "membersVersion": self.member_list.version,
+            "symbols": self.member_list.symbols,
             "prices": [member.price for member in self.members],
             "volumes": [member.volume for member in self.members],
             "changePct": {
@@ -131,7 +133,7 @@ class MarketView:
         ]
 
     def _build_rows(self, members: Iterable[Security], time_frame: TimeFrame) -> list[SnapshotRow]:
-        class_counts = self.roster.class_counts
+        class_counts = self.member_list.class_counts
         return [
             build_snapshot_row(member, time_frame, class_counts, self.units_per_usd)
             for member in members
