@@ -169,3 +169,12 @@ def test_close_from_an_older_source_can_be_kept_out(ingest: Ingest, client: Test
     ingest(close_series=[older_series], keeps_newer_closes=True)
 
     assert get_changes(client)["YTD"] == 10
+
+
+def test_undated_quote_corrects_the_last_price_of_the_day_before(
+    ingest: Ingest, client: TestClient
+) -> None:
+    ingest(quotes=[make_quote("A", 90, as_of=NOW - timedelta(days=1))])
+    ingest(quotes=[make_quote("A", 110, previous_close=100)], is_date_assumed=True)
+
+    assert client.get("/prices?symbols=A&frame=1W").json()[0]["prices"] == [100, 110]
