@@ -1,36 +1,18 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import type { z } from 'zod';
 
 import { REFRESH_INTERVAL_MS } from '@/lib/market/freshness';
-import { type CachedValue, readCacheEntry, writeCacheEntry } from '@/lib/storage/cache';
-
-export interface QueryCacheAccess<Data> {
-  read: () => Promise<CachedValue<Data> | undefined>;
-  write: (data: Data) => Promise<void>;
-}
+import type { CacheAccess } from '@/lib/storage/cacheAccess';
 
 interface CachedQueryOptions<Data> {
   queryKey: readonly string[];
   fetchData: (previousData: Data | undefined) => Promise<Data>;
-  cache: QueryCacheAccess<Data>;
+  cache: CacheAccess<Data>;
   /** Milliseconds from `fetchedAt` to the next refresh. Omit it for no periodic refresh. */
   getRefreshInterval?: (data: Data, fetchedAt: number) => number;
   isEnabled?: boolean;
   /** For data that rarely changes: within this time, opening the app does not refresh it. */
   staleTime?: number;
-}
-
-/** Stores a response whole, under its query key. */
-export function createCacheAccess<Data>(
-  queryKey: readonly string[],
-  schema: z.ZodType<Data>,
-): QueryCacheAccess<Data> {
-  const key = queryKey.join('/');
-  return {
-    read: () => readCacheEntry(key, schema),
-    write: (data) => writeCacheEntry(key, Date.now(), () => data),
-  };
 }
 
 /**

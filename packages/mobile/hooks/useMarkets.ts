@@ -5,9 +5,10 @@ import { fetchMarkets } from '@/lib/api/marketRequests';
 import { marketSchema } from '@/lib/api/responseSchemas';
 import type { Market } from '@/lib/api/types';
 import { REFRESH_INTERVAL_MS } from '@/lib/market/freshness';
+import { createCacheAccess } from '@/lib/storage/cacheAccess';
 
 import { useApi } from './useApi';
-import { createCacheAccess, useCachedQuery } from './useCachedQuery';
+import { useCachedQuery } from './useCachedQuery';
 
 const queryKey = ['markets'];
 

@@ -4,9 +4,10 @@ import { fetchPriceSeries } from '@/lib/api/marketRequests';
 import { priceSeriesListSchema } from '@/lib/api/responseSchemas';
 import type { PriceSeries, Snapshot, TimeFrame } from '@/lib/api/types';
 import { findHomeMarkets, getRefreshInterval } from '@/lib/market/freshness';
+import { createCacheAccess } from '@/lib/storage/cacheAccess';
 
 import { useApi } from './useApi';
-import { createCacheAccess, useCachedQuery } from './useCachedQuery';
+import { useCachedQuery } from './useCachedQuery';
 import { useMarkets } from './useMarkets';
 
 /** Takes at most 50 securities. The order of the result is unspecified. */

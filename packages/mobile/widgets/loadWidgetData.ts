@@ -1,12 +1,11 @@
 import { min } from 'd3-array';
 import { z } from 'zod';
 
-import { createCacheAccess } from '@/hooks/useCachedQuery';
 import type { ApiClient } from '@/lib/api/client';
 import { fetchMarkets, fetchMovers, fetchSnapshots } from '@/lib/api/marketRequests';
 import { marketSchema, moversSchema } from '@/lib/api/responseSchemas';
 import type { Market, MarketState, Snapshot, TimeFrame } from '@/lib/api/types';
-import { findHomeMarkets } from '@/lib/market/freshness';
+import { findHomeMarkets, getFreshness } from '@/lib/market/freshness';
 import {
   cacheMarketData,
   fetchMarketData,
@@ -18,6 +17,7 @@ import {
   selectMarketSnapshots,
 } from '@/lib/market/snapshotCache';
 import type { CachedValue } from '@/lib/storage/cache';
+import { createCacheAccess } from '@/lib/storage/cacheAccess';
 
 import type { WidgetData } from './document/WidgetData';
 import { type LoadPolicy, loadThroughCache } from './loadThroughCache';
@@ -40,10 +40,9 @@ function summarizeStates(
   states: readonly MarketState[],
   fetchedAt: number,
 ): Pick<WidgetData, 'fetchedAt' | 'updatedAt' | 'isSimulated'> {
-  const times = states.flatMap(({ updatedAt }) => (updatedAt ? Date.parse(updatedAt) : []));
   return {
     fetchedAt,
-    updatedAt: Math.min(fetchedAt, ...times),
+    updatedAt: getFreshness(states, fetchedAt, Date.now()).updatedAt,
     isSimulated: states.some(({ isSimulated }) => isSimulated),
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { MarketId, SectorId } from '@/lib/api/types';
-import { MARKET_IDS, SECTOR_IDS, TIME_FRAMES } from '@/lib/market/constants';
+import { MARKET_IDS, RANKINGS, SECTOR_IDS, TIME_FRAMES } from '@/lib/market/constants';
 import { DEFAULT_TIME_FRAME } from '@/lib/plan/limits';
 import type { Watchlist } from '@/lib/watchlists/watchlist';
 
@@ -10,8 +10,6 @@ export type WidgetKind = (typeof WIDGET_KINDS)[number];
 
 export const WIDGET_SIZES = ['small', 'medium', 'large'] as const;
 export type WidgetSize = (typeof WIDGET_SIZES)[number];
-
-export const RANKINGS = ['gainers', 'losers', 'mostActive'] as const;
 
 /** Every preset holds every option. `OPTIONS_BY_KIND` lists those that its kind reads. */
 export const presetSchema = z.object({

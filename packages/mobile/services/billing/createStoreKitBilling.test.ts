@@ -108,6 +108,19 @@ describe('getEntitlement', () => {
     expect(await billing.getEntitlement()).toMatchObject({ plan: 'monthly', expiresAt: FUTURE });
   });
 
+  it('follows the newer transaction during a grace period', async () => {
+    const gracePeriod = {
+      renewalState: 'inGracePeriod',
+      gracePeriodExpirationTime: Date.parse(FUTURE),
+    } as const;
+    const billing = createBilling([
+      createTransaction({ ...gracePeriod, productId: PRODUCT_IDS.monthly, expirationTime: 0 }),
+      createTransaction({ ...gracePeriod, expirationTime: Date.parse(PAST) }),
+    ]);
+
+    expect(await billing.getEntitlement()).toMatchObject({ plan: 'yearly' });
+  });
+
   it('ignores a transaction that an upgrade replaced', async () => {
     const billing = createBilling([
       createTransaction({ productId: PRODUCT_IDS.monthly, isUpgraded: true }),

@@ -36,11 +36,14 @@ function grantsAccess({ isRevoked, renewalState }: StoreKitTransaction): boolean
   return renewalState === null || renewalState === 'subscribed' || renewalState === 'inGracePeriod';
 }
 
-/** Returns the entitlement of the transaction that grants access for longest. */
+/**
+ * Returns the entitlement of the transaction that expires last. A grace period belongs to the whole
+ * subscription group, so it cannot tell two transactions apart.
+ */
 export function mapTransactions(transactions: StoreKitTransaction[]): StoreEntitlement {
   const candidates = transactions
     .filter(({ isUpgraded }) => !isUpgraded)
-    .sort((left, right) => getAccessEndTime(right) - getAccessEndTime(left));
+    .sort((left, right) => (right.expirationTime ?? 0) - (left.expirationTime ?? 0));
   if (candidates.length === 0) return { ...FREE_ENTITLEMENT, isPartial: true };
 
   const transaction = candidates.find(grantsAccess);

@@ -1,6 +1,7 @@
 import { getI18n } from '@/i18n/getI18n';
 import { getFormatter } from '@/lib/format/formatter';
 import type { AppLocale } from '@/lib/format/languages';
+import { sortByCap } from '@/lib/market/sortByCap';
 import { MAP_THEMES } from '@/lib/theme/mapThemes';
 import type { Watchlist } from '@/lib/watchlists/watchlist';
 
@@ -12,7 +13,7 @@ import { createStrings, getTitles, type PlaceholderId } from './createStrings';
 import { createStyle, type StyleOptions } from './createStyle';
 import { createValues } from './createValues';
 import { layoutFrame, layoutRows } from './layoutFrame';
-import { createWatchlistMembers, layoutTiles, sortByCap, type TileMember } from './layoutTiles';
+import { createWatchlistMembers, layoutTiles, type TileMember } from './layoutTiles';
 import { getLockTime } from './locks';
 import { createWidthEstimator } from './measureText';
 import { DOCUMENT_VERSION, type WidgetDocument, type WidgetLayout } from './types';

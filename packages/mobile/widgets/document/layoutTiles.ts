@@ -35,16 +35,6 @@ export interface TileOptions {
   measureText: MeasureText;
 }
 
-/** Returns the members that have a market cap, largest first. */
-export function sortByCap(members: readonly TileMember[]): TileMember[] {
-  const caps = getCapWeights(members);
-  return members
-    .map((member, index) => ({ member, cap: caps[index] ?? 0 }))
-    .filter(({ cap }) => cap > 0)
-    .sort((first, second) => second.cap - first.cap)
-    .map(({ member }) => member);
-}
-
 /** Returns a member for each of `symbols`, also for one with no row or no market cap. */
 export function createWatchlistMembers(
   symbols: readonly string[],

@@ -2,11 +2,12 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { useMemo } from 'react';
 
 import { useApi } from '@/hooks/useApi';
-import { createCacheAccess, useCachedQuery } from '@/hooks/useCachedQuery';
+import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { BUNDLED_HISTORY } from '@/lib/history/bundledHistory';
 import { mergeHistories } from '@/lib/history/closes';
 import { fetchHistory, historySchema } from '@/lib/history/historyRequest';
 import type { History } from '@/lib/history/types';
+import { createCacheAccess } from '@/lib/storage/cacheAccess';
 
 const queryKey = ['history'];
 

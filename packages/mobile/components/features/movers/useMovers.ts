@@ -1,11 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '@/hooks/useApi';
-import { createCacheAccess, useCachedQuery } from '@/hooks/useCachedQuery';
+import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { fetchMovers } from '@/lib/api/marketRequests';
 import { moversSchema } from '@/lib/api/responseSchemas';
 import type { MarketId, MarketState, Movers, TimeFrame } from '@/lib/api/types';
 import { getRefreshInterval } from '@/lib/market/freshness';
+import { createCacheAccess } from '@/lib/storage/cacheAccess';
 
 export function useMovers(
   marketId: MarketId,

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { MARKET_IDS, TIME_FRAMES } from '@/lib/market/constants';
+import { MARKET_IDS, RANKINGS, TIME_FRAMES } from '@/lib/market/constants';
 import type { Watchlist } from '@/lib/watchlists/watchlist';
 import { useWatchlists } from '@/store/watchlists';
 import {
@@ -15,7 +15,6 @@ import {
   listSectorIds,
   OPTIONS_BY_KIND,
   type PresetOption,
-  RANKINGS,
   type WidgetPreset,
 } from '@/widgets/preset';
 
