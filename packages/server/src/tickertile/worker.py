@@ -40,6 +40,7 @@ def create_worker(
         feed_jobs = FeedJobs(database, feed, clock)
         jobs.append(Job("catalog", settings.feed_poll_seconds, feed_jobs.sync_catalog))
         jobs.append(Job("quotes", settings.feed_poll_seconds, feed_jobs.poll_quotes))
+        jobs.append(Job("rates", settings.feed_poll_seconds, feed_jobs.poll_exchange_rates))
 
     scheduler = BlockingScheduler(
         timezone=UTC,

@@ -4,12 +4,14 @@ from typing import Any
 import httpx
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy.orm import Session
 
 from tests.fake_feed import FakeFeedServer, make_feed_quote
 from tests.helpers import FixedClock, get_returns, get_snapshot
 from tickertile.database import Database
 from tickertile.feed.client import Feed
 from tickertile.jobs.feed import FeedJobs
+from tickertile.repositories.markets import load_exchange_rates
 from tickertile.services.health import record_heartbeat
 
 SPLIT = {"symbol": "BRK.B", "exDate": "2026-03-05", "ratio": 10}
@@ -95,14 +97,24 @@ def test_splits_are_requested_as_far_back_as_the_closes(feed_server: FakeFeedSer
     assert feed_server.list_queries("/splits")[-1] == {"since": "2015-11-17"}
 
 
-def test_unknown_exchange_rate_does_not_hold_back_the_quotes(
+def test_unknown_exchange_rate_does_not_hold_back_the_others(
+    jobs: FeedJobs, feed_server: FakeFeedServer, session: Session
+) -> None:
+    feed_server.replies["/exchange-rates"] = {"unitsPerUsd": {"JPY": None, "EUR": 0.9}}
+    jobs.poll_exchange_rates()
+
+    assert load_exchange_rates(session) == {"EUR": 0.9}
+
+
+def test_failing_exchange_rates_do_not_hold_back_quotes(
     jobs: FeedJobs, feed_server: FakeFeedServer, client: TestClient
 ) -> None:
-    feed_server.replies["/exchange-rates"] = {"unitsPerUsd": {"JPY": None}}
-
+    feed_server.replies["/exchange-rates"] = httpx.Response(404)
+    jobs.poll_exchange_rates()
     jobs.poll_quotes()
 
     assert get_snapshot(client, "BRK.B")["price"] == 510
+    assert client.get("/health").json()["feed"]["errors"][0].startswith("feed:exchange-rates")
 
 
 def test_catalog_is_requested_again_only_when_due(
@@ -132,7 +144,6 @@ def test_catalog_is_requested_again_only_when_due(
         ("/quotes", {"cursor": "first", "quotes": [make_feed_quote("BRK.B", 0)]}, "no valid quote"),
         ("/splits", {"splits": [SPLIT | {"ratio": "10:1"}]}, "splits.0.ratio"),
         ("/splits", {"splits": [], "isSimulated": True}, "isSimulated"),
-        ("/exchange-rates", httpx.Response(404), "status 404"),
         ("/markets", {"marketIds": ["moon"]}, "no known market"),
     ],
 )

@@ -80,6 +80,17 @@ def test_gainers_hold_only_risers_and_losers_only_fallers(client: TestClient) ->
     }
 
 
+def test_halted_member_keeps_its_price_but_has_no_day_change(
+    ingest: Ingest, client: TestClient
+) -> None:
+    ingest(quotes=[make_quote("NONE", 30, previous_close=10, as_of=date(2026, 2, 27))])
+
+    returns = get_returns(client)
+
+    assert returns["prices"] == [9, 1000, 30, 102]
+    assert returns["changePct"]["1D"] == [-10, 0, None, 2]
+
+
 def test_halted_member_is_not_a_mover(ingest: Ingest, client: TestClient) -> None:
     ingest(quotes=[make_quote("NONE", 30, previous_close=10, as_of=date(2026, 2, 27))])
 

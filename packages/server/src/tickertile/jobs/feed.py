@@ -1,7 +1,7 @@
 """The jobs that poll the feed. With several workers, one runs each job and the others skip it."""
 
 import logging
-from collections import defaultdict
+from collections import defaultdict, deque
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -23,6 +23,8 @@ from tickertile.services.ingestion.report import UNKNOWN_SYMBOL, IngestionReport
 logger = logging.getLogger(__name__)
 
 CLOSES_BATCH_SIZE = 100
+# This many failed batches in a row mean that the feed is down, not that some symbols are bad.
+MAX_CONSECUTIVE_FAILURE_COUNT = 20
 # Ten years, and room for a baseline that precedes the start of the longest time frame.
 CLOSES_HISTORY = timedelta(days=3760)
 
@@ -38,6 +40,11 @@ class FeedJobs:
             if try_lock(session, feed_sync.QUOTES_TASK):
                 _log_skipped_rows(feed_sync.sync_quotes(session, self.feed, self.clock()))
 
+    def poll_exchange_rates(self) -> None:
+        with self._begin_task(feed_sync.EXCHANGE_RATES_TASK) as session:
+            if try_lock(session, feed_sync.EXCHANGE_RATES_TASK):
+                _log_skipped_rows(feed_sync.sync_exchange_rates(session, self.feed, self.clock()))
+
     def sync_catalog(self) -> None:
         """Load the listings and closes that are due, the S&P 500's first."""
         with self._begin_task(feed_sync.MARKETS_TASK) as session:
@@ -46,9 +53,12 @@ class FeedJobs:
             document = self.feed.fetch_markets()
             market_ids = feed_sync.list_known_markets(document)
             self._record_markets(market_ids)
+            has_all_closes = True
             for group in (market_ids[:1], market_ids[1:]):
                 self._sync_listings(group, document.is_simulated)
-                self._sync_closes(group)
+                has_all_closes &= self._sync_closes(group)
+            if has_all_closes:
+                tasks.record_success(session, feed_sync.CLOSES_TASK, self.clock())
 
     def _record_markets(self, market_ids: list[MarketId]) -> None:
         unlisted_ids = set(MarketId).difference(market_ids)
@@ -64,15 +74,30 @@ class FeedJobs:
                     _log_skipped_rows(feed_sync.sync_listings(session, self.feed, market_id, now))
                     logger.info("Loaded the listings of %s", market_id)
 
-    def _sync_closes(self, market_ids: list[MarketId]) -> None:
-        for symbols, since in self._plan_close_batches(market_ids):
-            is_stored = False
-            with self._begin_task(feed_sync.CLOSES_TASK) as session:
-                report = feed_sync.sync_closes(session, self.feed, symbols, since, self.clock())
-                _log_skipped_rows(report)
-                is_stored = True
-            if not is_stored:
-                return
+    def _sync_closes(self, market_ids: list[MarketId]) -> bool:
+        """Return whether all batches were stored.
+
+        A failed batch is retried in halves after the others, so one symbol holds back no other.
+        """
+        batches = deque(self._plan_close_batches(market_ids))
+        has_failed, consecutive_failure_count = False, 0
+        while batches and consecutive_failure_count < MAX_CONSECUTIVE_FAILURE_COUNT:
+            symbols, since = batches.popleft()
+            if self._try_close_batch(symbols, since):
+                consecutive_failure_count = 0
+                continue
+            has_failed, consecutive_failure_count = True, consecutive_failure_count + 1
+            if middle := len(symbols) // 2:
+                batches.extend([(symbols[:middle], since), (symbols[middle:], since)])
+        return not has_failed
+
+    def _try_close_batch(self, symbols: list[str], since: date) -> bool:
+        with self._begin_task(feed_sync.CLOSES_TASK) as session:
+            _log_skipped_rows(
+                feed_sync.sync_closes(session, self.feed, symbols, since, self.clock())
+            )
+            return True
+        return False
 
     def _plan_close_batches(self, market_ids: list[MarketId]) -> Iterator[tuple[list[str], date]]:
         """Yield the symbols not requested today, with their start dates, small markets first."""

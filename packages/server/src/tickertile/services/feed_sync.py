@@ -27,6 +27,7 @@ from tickertile.services.ingestion.validation import find_quote_problem
 FEED_TASK_PREFIX = "feed:"
 QUOTES_TASK = "feed:quotes"
 CLOSES_TASK = "feed:closes"
+EXCHANGE_RATES_TASK = "feed:exchange-rates"
 MARKETS_TASK = "feed:markets"
 
 LISTINGS_INTERVAL = timedelta(hours=1)
@@ -68,6 +69,7 @@ def sync_listings(
         as_of=now,
         is_simulated=document.is_simulated,
         splits=_fetch_splits(feed, document, _get_split_start(session, now)),
+        allows_currency_change=True,
         listings=[_to_listing(row) for row in document.listings],
         membership=Membership(
             market_id=market_id, symbols=[row.symbol for row in document.listings]
@@ -106,7 +108,6 @@ def sync_closes(
         row.key for row in report.skipped_rows if row.reason == SIMULATED_OVER_REAL
     )
     tasks.save_close_syncs(session, symbols, received_symbols, now.date())
-    tasks.record_success(session, CLOSES_TASK, now)
     return report
 
 
@@ -120,18 +121,24 @@ def sync_quotes(session: Session, feed: Feed, now: datetime) -> IngestionReport:
     quotes = [_to_quote(row.symbol, row) for row in document.quotes]
     if quotes and all(find_quote_problem(quote, now) for quote in quotes):
         raise FeedError(f"GET /quotes has no valid quote: {find_quote_problem(quotes[0], now)}")
-    rates = feed.fetch_exchange_rates()
-    _require_same_origin(document, rates)
     batch = Batch(
         as_of=now,
         is_simulated=document.is_simulated,
         splits=_fetch_splits(feed, document, _get_split_start(session, now)),
         quotes=quotes,
-        units_per_usd={code: rate for code, rate in rates.units_per_usd.items() if rate},
         confirmed_market_ids=market_ids,
     )
     report = ingest_batch(session, batch, now)
     tasks.record_success(session, QUOTES_TASK, now, document.cursor)
+    return report
+
+
+def sync_exchange_rates(session: Session, feed: Feed, now: datetime) -> IngestionReport:
+    document = feed.fetch_exchange_rates()
+    rates = {code: rate for code, rate in document.units_per_usd.items() if rate}
+    batch = Batch(as_of=now, is_simulated=document.is_simulated, units_per_usd=rates)
+    report = ingest_batch(session, batch, now)
+    tasks.record_success(session, EXCHANGE_RATES_TASK, now)
     return report
 
 
@@ -144,13 +151,9 @@ def _get_split_start(session: Session, now: datetime) -> date:
 def _fetch_splits(feed: Feed, prices: FeedDocument, since: date) -> list[Split]:
     """Fetch the splits. Doing so after `prices` means that none that they reflect is missed."""
     document = feed.fetch_splits(since)
-    _require_same_origin(prices, document)
-    return [Split(**dict(row)) for row in document.splits]
-
-
-def _require_same_origin(first: FeedDocument, second: FeedDocument) -> None:
-    if first.is_simulated != second.is_simulated:
+    if document.is_simulated != prices.is_simulated:
         raise FeedError("The feed's documents disagree on isSimulated")
+    return [Split(**dict(row)) for row in document.splits]
 
 
 def _to_listing(row: FeedListing) -> Listing:

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy.orm import Session
 
@@ -16,6 +17,7 @@ from tests.helpers import (
 )
 from tickertile.repositories.closes import list_real_closes
 from tickertile.services.ingestion.batch import Listing
+from tickertile.services.ingestion.report import IngestionReport
 
 LAST_WEEK = NOW - timedelta(weeks=1)
 
@@ -87,9 +89,31 @@ def test_simulated_closes_are_never_listed_as_real(ingest: Ingest, session: Sess
     assert [price for _, price in closes] == [6000]
 
 
-def test_new_currency_deletes_the_closes_in_the_old_one(ingest: Ingest, client: TestClient) -> None:
-    ingest(**make_market("A.L"), close_series=[make_closes("A.L", {"2026-02-25": 3000})])
-    ingest(listings=[Listing(symbol="A.L", currency="USD")], quotes=[make_quote("A.L", 40)])
+def ingest_dollars_over_pence(ingest: Ingest, **batch_fields: bool) -> IngestionReport:
+    ingest(
+        **make_market("A.L"),
+        close_series=[make_closes("A.L", {"2026-02-24": 3000, "2026-03-03": 3300})],
+    )
+    listing = Listing(symbol="A.L", currency="USD")
+    return ingest(listings=[listing], quotes=[make_quote("A.L", 40)], **batch_fields)
+
+
+@pytest.mark.parametrize("fills_gaps_only", [False, True])
+def test_row_in_another_currency_is_skipped_and_loses_no_close(
+    fills_gaps_only: bool, ingest: Ingest, client: TestClient
+) -> None:
+    report = ingest_dollars_over_pence(ingest, fills_gaps_only=fills_gaps_only)
+
+    row = get_snapshot(client, "A.L", "1W")
+
+    assert (row["currency"], row["price"], row["changePct"]) == ("GBp", 3300, 10)
+    assert report.skipped_rows[0].reason == "its stored prices are in GBp, not USD"
+
+
+def test_allowed_currency_change_deletes_the_closes_in_the_old_one(
+    ingest: Ingest, client: TestClient
+) -> None:
+    ingest_dollars_over_pence(ingest, allows_currency_change=True)
 
     row = get_snapshot(client, "A.L", "1W")
 

@@ -96,6 +96,9 @@ class Batch:
     listings: Sequence[Listing] = ()
     # Listings then only supply values that are unknown, as suits a fund's holdings file.
     fills_gaps_only: bool = False
+    # A listing in a new currency then deletes the security's numbers, instead of being skipped.
+    # Only for a source that supplies the closes again.
+    allows_currency_change: bool = False
     membership: Membership | None = None
     splits: Sequence[Split] = ()
     close_series: Sequence[CloseSeries] = ()

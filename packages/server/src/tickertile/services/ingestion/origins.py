@@ -2,7 +2,7 @@
 
 A change between a simulated and a real price would be false, so each security's numbers have one
 origin. Real numbers delete simulated ones; simulated numbers never replace real ones.
-Numbers in a new currency delete those in the old one, for the same reason.
+For the same reason, they have one currency.
 """
 
 from collections.abc import Sequence
@@ -45,26 +45,30 @@ def claim_securities(context: IngestionContext, batch: Batch) -> Batch:
         context.created_symbols = new_symbols
         context.has_changed_catalog = True
 
-    writable_symbols = {
+    # The reason for each symbol whose rows are skipped.
+    refusals = dict.fromkeys(priced_symbols - origins.keys(), UNKNOWN_SYMBOL)
+    if batch.is_simulated:
+        real_symbols = (symbol for symbol, origin in origins.items() if origin is False)
+        refusals |= dict.fromkeys(real_symbols, SIMULATED_OVER_REAL)
+    claimed_symbols = {
         symbol
-        for symbol, is_simulated in origins.items()
-        if not (batch.is_simulated and is_simulated is False)
+        for symbol in priced_symbols - refusals.keys()
+        if origins[symbol] != batch.is_simulated
     }
-    redenominated_symbols = _find_currency_changes(context, batch)
-    if claimed_symbols := [
-        symbol
-        for symbol in priced_symbols & writable_symbols
-        if origins[symbol] != batch.is_simulated or symbol in redenominated_symbols
-    ]:
+    currency_conflicts = _find_currency_conflicts(context, batch, claimed_symbols | refusals.keys())
+    if batch.allows_currency_change:
+        claimed_symbols.update(currency_conflicts)
+    else:
+        refusals |= currency_conflicts
+    if claimed_symbols:
         securities.reset_securities(context.session, claimed_symbols, batch.is_simulated)
         context.has_changed_catalog = True
 
     def keep_writable(kind: RowKind, rows: Sequence[Row]) -> list[Row]:
         for row in rows:
-            if row.symbol not in writable_symbols:
-                reason = SIMULATED_OVER_REAL if row.symbol in origins else UNKNOWN_SYMBOL
-                context.report.skip_row(kind, row.symbol, reason)
-        return [row for row in rows if row.symbol in writable_symbols]
+            if row.symbol in refusals:
+                context.report.skip_row(kind, row.symbol, refusals[row.symbol])
+        return [row for row in rows if row.symbol not in refusals]
 
     return replace(
         batch,
@@ -75,13 +79,20 @@ def claim_securities(context: IngestionContext, batch: Batch) -> Batch:
     )
 
 
-def _find_currency_changes(context: IngestionContext, batch: Batch) -> set[str]:
-    currencies = {row.symbol: row.currency for row in batch.listings if keep_currency(row.currency)}
-    if batch.fills_gaps_only or not currencies:
-        return set()
-    return {
-        symbol
-        for symbol, stored in securities.load_listings(context.session, currencies).items()
-        if currencies[symbol] != (stored.currency or get_exchange(symbol).currency)
-        and batch.as_of >= (stored.profile_as_of or batch.as_of)
+def _find_currency_conflicts(
+    context: IngestionContext, batch: Batch, ignored_symbols: set[str]
+) -> dict[str, str]:
+    """Describe each listing whose currency differs from that of the security's stored numbers."""
+    currencies = {
+        row.symbol: row.currency
+        for row in batch.listings
+        if keep_currency(row.currency) and row.symbol not in ignored_symbols
     }
+    conflicts = {}
+    for symbol, stored in securities.load_listings(context.session, currencies).items():
+        stored_currency = stored.currency or get_exchange(symbol).currency
+        if stored.is_simulated is not None and currencies[symbol] != stored_currency:
+            conflicts[symbol] = (
+                f"its stored prices are in {stored_currency}, not {currencies[symbol]}"
+            )
+    return conflicts

@@ -3,13 +3,14 @@
 import heapq
 from collections import defaultdict
 from collections.abc import Callable, Iterable, Mapping
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import date, datetime
 from functools import cached_property
 from typing import Any
 
 from tickertile.domain.exchanges import Exchange
 from tickertile.domain.time_frames import TimeFrame
+from tickertile.repositories.quotes import StoredQuote
 from tickertile.services.market_data.catalog import MemberList
 from tickertile.services.market_data.securities import (
     TIME_FRAMES,
@@ -26,7 +27,7 @@ MOVER_COUNT = 20
 @dataclass(frozen=True)
 class MarketView:
     member_list: MemberList
-    members: list[Security]
+    stored_members: list[Security]
     stored_index: Security | None
     units_per_usd: Mapping[str, float]
     # Identifies this view in caches, without keeping its data alive.
@@ -35,6 +36,29 @@ class MarketView:
     @property
     def exchanges(self) -> list[Exchange]:
         return self.member_list.exchanges
+
+    @cached_property
+    def members(self) -> list[Security]:
+        """The members. A halted one has no 1D change, because its last session is not today's."""
+        return [
+            replace(member, changes=member.changes | {TimeFrame.ONE_DAY: None})
+            if member.symbol in self._halted_symbols
+            else member
+            for member in self.stored_members
+        ]
+
+    @cached_property
+    def _halted_symbols(self) -> set[str]:
+        """The members whose last quote is from an earlier day than most of their exchange's."""
+        quotes_by_exchange: dict[Exchange, list[StoredQuote]] = defaultdict(list)
+        for member in self.stored_members:
+            if member.quote:
+                quotes_by_exchange[member.profile.exchange].append(member.quote)
+        symbols: set[str] = set()
+        for quotes in quotes_by_exchange.values():
+            median_date = sorted(quote.trading_date for quote in quotes)[(len(quotes) - 1) // 2]
+            symbols.update(quote.symbol for quote in quotes if quote.trading_date < median_date)
+        return symbols
 
     @cached_property
     def newest_quote_time(self) -> datetime | None:
@@ -106,7 +130,7 @@ class MarketView:
         }
 
     def build_movers(self, time_frame: TimeFrame) -> dict[str, list[SnapshotRow]]:
-        members = self._list_trading_members()
+        members = [member for member in self.members if member.symbol not in self._halted_symbols]
 
         def rank_members(get_score: Callable[[Security], float]) -> list[SnapshotRow]:
             scored_members = (member for member in members if get_score(member) > 0)
@@ -118,19 +142,6 @@ class MarketView:
             "losers": rank_members(lambda member: -(member.changes[time_frame] or 0)),
             "mostActive": rank_members(lambda member: member.volume or 0),
         }
-
-    def _list_trading_members(self) -> list[Security]:
-        """Leave out halted members, whose last quote is from an earlier day than most others'."""
-        dates: dict[Exchange, list[date]] = defaultdict(list)
-        for member in self.members:
-            if member.trading_date:
-                dates[member.profile.exchange].append(member.trading_date)
-        usual_dates = {exchange: sorted(days)[len(days) // 2] for exchange, days in dates.items()}
-        return [
-            member
-            for member in self.members
-            if member.trading_date and member.trading_date >= usual_dates[member.profile.exchange]
-        ]
 
     def _build_rows(self, members: Iterable[Security], time_frame: TimeFrame) -> list[SnapshotRow]:
         class_counts = self.member_list.class_counts
