@@ -10,7 +10,7 @@ import type { PortVariable } from './settings';
 export function checkServerPackages(): void {
   if (!existsSync(path.join(DEV_DIRECTORY, TICKERTILE_PATH))) {
     throw new PrerequisiteError(
-      "The server's packages are not installed. Run: poetry -C packages/server install",
+      "The server's packages are not installed. Run: (cd packages/server && poetry install)",
     );
   }
 }
