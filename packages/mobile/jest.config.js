@@ -71,7 +71,7 @@ function createRenderProject(preset) {
 /** @type {import('jest').Config} */
 module.exports = {
   // A file's first test loads the routes, which takes minutes while the transform cache is cold.
-  testTimeout: 300_000,
+  testTimeout: 600_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
   projects: [
