@@ -30,6 +30,14 @@ function selectWidget(kind: WidgetKind, size: WidgetSize): Scenario['steps'] {
 
 export const scenarios: Scenario[] = [
   { name: 'free', route, height: 1100, records: { widgets: createWidgetsRecord({}) } },
+  {
+    name: 'lock-screen',
+    route,
+    steps: (page, { variant }) => {
+      const name = getTranslator(variant.locale)('widgets.lockScreenPreview', { summary: '' });
+      return page.getByRole('img', { name }).scrollIntoViewIfNeeded();
+    },
+  },
   ...WIDGET_KINDS.flatMap((kind) =>
     WIDGET_SIZES.map((size): Scenario => ({
       name: `preview-${kind}-${size}`,

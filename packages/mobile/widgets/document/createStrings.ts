@@ -4,9 +4,18 @@ import type { Formatter } from '@/lib/format/formatter';
 import type { Watchlist } from '@/lib/watchlists/watchlist';
 
 import type { WidgetPreset } from '../preset';
-import type { WidgetMessage, WidgetStrings } from './types';
+import type { WidgetMessage, WidgetStrings, WidgetValues } from './types';
 
 export const CAPTION_SEPARATOR = ' · ';
+
+/** The sample label comes first, so that a caption that is truncated still says it. */
+export function getCaptionParts(
+  { sampleData, timeFrame }: WidgetStrings,
+  { isSimulated }: WidgetValues,
+  updateTime: string,
+): string[] {
+  return isSimulated ? [sampleData, timeFrame, updateTime] : [timeFrame, updateTime];
+}
 
 export function getTitles(
   t: TFunction,

@@ -1,7 +1,7 @@
 import type { Formatter } from '@/lib/format/formatter';
 import type { ColorMode } from '@/lib/theme/tokens';
 
-import { CAPTION_SEPARATOR } from '../document/createStrings';
+import { CAPTION_SEPARATOR, getCaptionParts } from '../document/createStrings';
 import { isLockedAt } from '../document/locks';
 import type { WidgetDocument, WidgetLayout, WidgetMessage, WidgetValues } from '../document/types';
 import { getCompanyLink } from '../links';
@@ -30,9 +30,7 @@ function drawValues(
   now: number,
 ): Content {
   const { formatChange, formatRecentTime } = context.formatter;
-  const captionParts = [strings.timeFrame, formatRecentTime(values.updatedAt, now)];
-  // First, so that a caption that is truncated still says it.
-  if (values.isSimulated) captionParts.unshift(strings.sampleData);
+  const captionParts = getCaptionParts(strings, values, formatRecentTime(values.updatedAt, now));
 
   const tiles = layout.tiles.map((tile) => {
     const change = values.changes[tile.symbol] ?? null;

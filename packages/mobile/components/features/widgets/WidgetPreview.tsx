@@ -1,18 +1,17 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { ACCENT_GRADIENT } from '@/lib/theme/tokens';
 import type { WidgetDimensions } from '@/widgets/dimensions';
 import { WIDGET_CORNER_RADIUS } from '@/widgets/drawing/drawWidget';
 import type { WidgetPreset } from '@/widgets/preset';
 
 import { DrawingView } from './DrawingView';
 import { usePreviewDrawing } from './usePreviewDrawing';
+import { Wallpaper } from './Wallpaper';
 
 /** The screen's padding and the least wallpaper, on both sides together. */
 const HORIZONTAL_MARGIN = 40;
@@ -34,8 +33,7 @@ export function WidgetPreview({ preset, dimensions }: WidgetPreviewProps): React
   };
   return (
     <>
-      <View className="items-center overflow-hidden rounded-sheet py-5">
-        <LinearGradient colors={ACCENT_GRADIENT} style={StyleSheet.absoluteFill} />
+      <Wallpaper>
         {drawing ? (
           <View accessible role="img" aria-label={t('widgets.preview', { summary: drawing.label })}>
             <DrawingView drawing={drawing} scale={scale} />
@@ -45,7 +43,7 @@ export function WidgetPreview({ preset, dimensions }: WidgetPreviewProps): React
             <View className="bg-skeleton" style={skeletonStyle} />
           </Skeleton>
         )}
-      </View>
+      </Wallpaper>
       {hasFailed && (
         <Notice
           icon={CloudOff}

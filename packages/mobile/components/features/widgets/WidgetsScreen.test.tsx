@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { addPreset, useWidgets } from '@/store/widgets';
 import { createFakeApi } from '@/test/fakes/createFakeApi';
@@ -27,6 +28,16 @@ it('previews the chosen kind with live values', async () => {
   expect(
     await screen.findByLabelText(/^Preview: Gainers · S&P 500.*NVDA \+2\.84%/),
   ).toBeOnTheScreen();
+});
+
+it('previews the Lock Screen widgets only on iOS', async () => {
+  await renderApp({ route });
+  await screen.findByLabelText(/^Preview: S&P 500.*AAPL/);
+
+  await waitFor(() => {
+    const previews = screen.queryAllByLabelText(/^Lock Screen preview: S&P 500 [+−]\d/);
+    expect(previews).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  });
 });
 
 it.each(['Sectors', 'Large'])('opens the Paywall when a free user picks %s', async (name) => {

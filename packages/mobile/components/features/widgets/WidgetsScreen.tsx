@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -13,6 +13,7 @@ import { getStandardDimensions } from '@/widgets/dimensions';
 import { editPreset, WIDGET_SIZES, type WidgetKind, type WidgetPreset } from '@/widgets/preset';
 
 import { KindPicker } from './KindPicker';
+import { LockScreenPreview } from './LockScreenPreview';
 import { PresetActions } from './PresetActions';
 import { PresetList } from './PresetList';
 import { PresetOptions } from './PresetOptions';
@@ -73,6 +74,7 @@ export function WidgetsScreen(): ReactElement {
           onDelete={deleteWithUndo}
         />
         <SetupSteps />
+        {Platform.OS !== 'android' && <LockScreenPreview />}
       </ScreenScrollView>
     </Screen>
   );
