@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNow } from '@/hooks/useNow';
 import type { MarketState } from '@/lib/api/types';
 import { getFreshness, REFRESH_INTERVAL_MS } from '@/lib/market/freshness';
@@ -25,6 +26,7 @@ export function DataStatus({ query, states }: DataStatusProps): ReactElement | n
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const sampleLabel = states.some((state) => state.isSimulated) && t('market.status.sampleData');
   // `dataUpdatedAt` is 0 while the rows of the previous query stand in.
   const fetchedAt = query.dataUpdatedAt || now;
@@ -43,7 +45,10 @@ export function DataStatus({ query, states }: DataStatusProps): ReactElement | n
         className="shrink flex-row items-center gap-1 rounded-pill border border-warning-border bg-warning-tint px-1.5 py-px"
       >
         <Icon icon={query.isError ? CloudOff : ClockAlert} size={12} color="warning" />
-        <Text className="shrink font-semibold text-xs text-warning">
+        <Text
+          numberOfLines={isLargeText ? undefined : 1}
+          className="shrink font-semibold text-xs text-warning"
+        >
           {labels.filter(Boolean).join(' · ')}
         </Text>
       </View>

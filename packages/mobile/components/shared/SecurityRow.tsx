@@ -1,17 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Snapshot } from '@/lib/api/types';
 import { getSecurityLabels } from '@/lib/market/securityNames';
 
 import { ChangePill } from './ChangePill';
-
-const MIN_WINDOW_WIDTH_FOR_BADGE = 360;
 
 interface SecurityRowProps {
   security: Snapshot;
@@ -28,8 +27,8 @@ interface SecurityRowProps {
 
 /** Gives its room to the name in a narrow window and under large text. */
 export function SymbolBadge({ symbol }: { symbol: string }): ReactElement | null {
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < MIN_WINDOW_WIDTH_FOR_BADGE) return null;
+  const isNarrow = useIsNarrow();
+  if (isNarrow) return null;
   const [code = symbol] = symbol.split('.');
   return (
     <View aria-hidden className="h-10 w-10 items-center justify-center rounded-icon bg-accent-tint">

@@ -38,7 +38,7 @@ export function Card({ className, isDivided, children, ...props }: CardProps): R
 interface CardHeaderProps {
   icon: LucideIcon;
   title: string;
-  /** Shown at the trailing edge. */
+  /** Shown at the trailing edge, or under the title when both do not fit. */
   children?: ReactNode;
 }
 
@@ -46,10 +46,12 @@ export function CardHeader({ icon, title, children }: CardHeaderProps): ReactEle
   return (
     <View className="min-h-[52px] flex-row items-center gap-2.5 px-3.5 py-2">
       <IconBadge icon={icon} />
-      <Text role="heading" className="flex-1 font-bold text-sm">
-        {title}
-      </Text>
-      {children}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text role="heading" className="shrink font-bold text-sm">
+          {title}
+        </Text>
+        {children}
+      </View>
     </View>
   );
 }

@@ -35,6 +35,8 @@ export function Chip({
       aria-checked={isSelected}
       className={mergeClassNames(
         'min-h-8 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1',
+        isPicker && 'gap-1 pr-2',
+        isPicker && icon && 'pl-2.5',
         isSelected ? 'border-accent bg-accent-tint' : 'border-border bg-surface',
         className,
       )}

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { mergeClassNames } from '@/lib/theme/mergeClassNames';
 
 import { Icon } from './Icon';
@@ -17,7 +18,7 @@ interface OptionRowProps {
   onPress: () => void;
   role?: 'radio' | 'checkbox';
   isLocked?: boolean;
-  /** Shown before the check mark. */
+  /** Shown before the check mark, or on the title's line when the row is narrow. */
   children?: ReactNode;
 }
 
@@ -25,6 +26,7 @@ interface OptionRowProps {
 export function OptionRow(props: OptionRowProps): ReactElement {
   const { title, subtitle, isSelected, onPress, role = 'radio', isLocked, children } = props;
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const isCheckbox = role === 'checkbox';
   return (
     <Touchable
@@ -39,10 +41,15 @@ export function OptionRow(props: OptionRowProps): ReactElement {
       )}
     >
       <View className="flex-1">
-        <Text className={mergeClassNames('font-semibold', isLocked && 'text-muted')}>{title}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text className={mergeClassNames('shrink font-semibold', isLocked && 'text-muted')}>
+            {title}
+          </Text>
+          {isNarrow && children}
+        </View>
         {subtitle ? <Text className="text-sm text-secondary">{subtitle}</Text> : null}
       </View>
-      {children}
+      {!isNarrow && children}
       <View
         className={mergeClassNames(
           'h-6 w-6 items-center justify-center rounded-pill',

@@ -47,9 +47,7 @@ export function CenturyCard({ history }: { history: History }): ReactElement {
   return (
     <Card isDivided>
       <CardHeader icon={ChartLine} title={t('history.century.title', { year })}>
-        <Text className="max-w-[35%] text-right text-xs text-muted">
-          {t('history.century.unit')}
-        </Text>
+        <Text className="shrink text-xs text-muted">{t('history.century.unit')}</Text>
       </CardHeader>
       <View className="gap-2 px-2 py-3">
         <View className="px-1.5">

@@ -21,7 +21,7 @@ export function YearsCard({ years }: { years: readonly HistoryYear[] }): ReactEl
   return (
     <Card isDivided>
       <CardHeader icon={Calendar} title={t('history.years.title')}>
-        <Text className="max-w-[35%] text-right text-xs text-muted">{t('history.years.unit')}</Text>
+        <Text className="shrink text-xs text-muted">{t('history.years.unit')}</Text>
       </CardHeader>
       <YearGrid years={years} />
       {best && worst && (

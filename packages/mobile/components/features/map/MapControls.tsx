@@ -3,27 +3,38 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Palette from 'lucide-react-native/icons/palette';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { TimeFramePicker } from '@/components/shared/TimeFramePicker';
 import { ChipPicker } from '@/components/ui/ChipPicker';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { COLOR_METRICS, SIZE_MODES } from '@/lib/market/constants';
 import { updateSettings, useSettings } from '@/store/settings';
+import { estimateTextWidth } from '@/widgets/document/measureText';
+
+const ROW_CLASS_NAME = 'flex-row gap-1.5 px-3 py-1.5';
+const LABEL_FONT_SIZE = 13;
+/** The row with its icons and a typical time frame, less the labels of the other two chips. */
+const FIXED_ROW_WIDTH = 260;
 
 export const MapControls = memo(function MapControls(): ReactElement {
   const { t } = useTranslation();
   const selectedSizeMode = useSettings((settings) => settings.sizeMode);
   const selectedMetric = useSettings((settings) => settings.colorMetric);
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="grow-0"
-      contentContainerClassName="gap-1.5 px-3 py-1.5"
-    >
+  const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+
+  // The current time frame is left out, so that a swipe does not show or hide the icons.
+  const labels =
+    t(`map.sizeMode.${selectedSizeMode}.name`) + t(`map.metrics.${selectedMetric}.name`);
+  const labelsWidth = estimateTextWidth(labels, 'default') * LABEL_FONT_SIZE * fontScale;
+  const hasIcons = FIXED_ROW_WIDTH + labelsWidth <= width;
+
+  const chips = (
+    <>
       <ChipPicker
         title={t('map.sizeMode.title')}
-        icon={LayoutDashboard}
+        icon={hasIcons ? LayoutDashboard : undefined}
         options={SIZE_MODES.map((value) => ({
           value,
           label: t(`map.sizeMode.${value}.name`),
@@ -34,7 +45,7 @@ export const MapControls = memo(function MapControls(): ReactElement {
       />
       <ChipPicker
         title={t('map.metricTitle')}
-        icon={Palette}
+        icon={hasIcons ? Palette : undefined}
         options={COLOR_METRICS.map((value) => ({
           value,
           label: t(`map.metrics.${value}.name`),
@@ -43,7 +54,18 @@ export const MapControls = memo(function MapControls(): ReactElement {
         value={selectedMetric}
         onChange={(colorMetric) => updateSettings({ colorMetric })}
       />
-      <TimeFramePicker icon={Calendar} />
+      <TimeFramePicker icon={hasIcons ? Calendar : undefined} />
+    </>
+  );
+  if (isLargeText) return <View className={`${ROW_CLASS_NAME} flex-wrap`}>{chips}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="grow-0"
+      contentContainerClassName={ROW_CLASS_NAME}
+    >
+      {chips}
     </ScrollView>
   );
 });

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { MarketId } from '@/lib/api/types';
 import type { MapData } from '@/lib/market/mapData';
 import type { ZoomPath } from '@/lib/treemap/types';
@@ -37,6 +38,7 @@ export function MapHeader({
 }: MapHeaderProps): ReactElement {
   const { t } = useTranslation();
   const getGroupNames = useGroupNames();
+  const isNarrow = useIsNarrow();
   const marketName = t(`market.names.${marketId}`);
   const level = zoomPath.at(-1);
   const groupName = level && getGroupNames(level)[0];
@@ -53,7 +55,9 @@ export function MapHeader({
             onPress={onChooseMarket}
             className="min-h-11 shrink flex-row items-center gap-1.5 px-1"
           >
-            <Text className="shrink font-extrabold text-xl">{marketName}</Text>
+            <Text maxFontSizeMultiplier={1.5} className="shrink font-extrabold text-xl">
+              {marketName}
+            </Text>
             <Icon icon={ChevronDown} size={18} color="secondary" />
           </Touchable>
         </View>
@@ -63,8 +67,9 @@ export function MapHeader({
           <Text
             role="heading"
             testID="zoom-title"
+            maxFontSizeMultiplier={1.5}
             className={
-              groupName.length > MAX_LARGE_TITLE_LENGTH
+              isNarrow || groupName.length > MAX_LARGE_TITLE_LENGTH
                 ? 'flex-1 font-extrabold'
                 : 'flex-1 font-extrabold text-xl'
             }
