@@ -5,6 +5,8 @@ const BROWSER_ONLY_MESSAGES = [
   /^(Failed to load resource|WebSocket connection to|Refused to execute script)/,
   /GL Driver Message|WebGL/,
   /^(props\.pointerEvents|"\w+\*" style props) (is|are) deprecated/,
+  // The bottom sheet's web code does not recognize react-native-web's text input.
+  /^could not find scrollable ref!/,
 ];
 
 /** Returns a set that fills with the page's errors and warnings. */
