@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useTimeFrame } from '@/hooks/useTimeFrame';
 import type { TimeFrame } from '@/lib/api/types';
@@ -24,6 +25,8 @@ export function TimeFrameStrip({ highlightedTimeFrame }: TimeFrameStripProps): R
   const { timeFrame: currentTimeFrame, selectTimeFrame } = useTimeFrame();
   const { canUseTimeFrame } = usePermissions();
   const isLargeText = useIsLargeText();
+  // One narrow line has no room for a lock beside each label.
+  const isLockBelowLabel = useIsNarrow() && !isLargeText;
 
   return (
     <View
@@ -62,11 +65,17 @@ export function TimeFrameStrip({ highlightedTimeFrame }: TimeFrameStripProps): R
               {t(`market.timeFrames.short.${timeFrame}`)}
             </Text>
             {isLocked && (
-              <Icon
-                icon={Lock}
-                size={isLargeText ? 14 : 9}
-                color={isHighlighted ? 'onAccent' : 'muted'}
-              />
+              <View
+                className={
+                  isLockBelowLabel ? 'absolute inset-x-0 bottom-0 items-center' : undefined
+                }
+              >
+                <Icon
+                  icon={Lock}
+                  size={isLargeText ? 14 : 9}
+                  color={isHighlighted ? 'onAccent' : 'muted'}
+                />
+              </View>
             )}
           </Touchable>
         );

@@ -83,7 +83,9 @@ function PresentedSheet({
         >
           <View className="flex-row items-center gap-3">
             <View ref={titleRef} accessible role="heading" className="flex-1">
-              <Text className="font-bold text-lg">{title}</Text>
+              <Text maxFontSizeMultiplier={1.5} className="font-bold text-lg">
+                {title}
+              </Text>
               {subtitle ? <Text className="text-secondary">{subtitle}</Text> : null}
             </View>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />

@@ -32,7 +32,7 @@ export function EditWatchlistsScreen(): ReactElement {
       />
       <Animated.ScrollView
         ref={scrollViewRef}
-        contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: bottom + 16 }}
+        contentContainerStyle={{ paddingTop: 4, paddingHorizontal: 12, paddingBottom: bottom + 16 }}
       >
         <Sortable.Grid
           customHandle

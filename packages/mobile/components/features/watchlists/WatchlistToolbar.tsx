@@ -8,6 +8,7 @@ import { ScrollView } from 'react-native';
 import { TimeFramePicker } from '@/components/shared/TimeFramePicker';
 import { Chip } from '@/components/ui/Chip';
 import { ChipPicker } from '@/components/ui/ChipPicker';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { SIZE_MODES } from '@/lib/market/constants';
 import { SORT_KEYS } from '@/lib/watchlists/entries';
 import { updateWatchlistView, useWatchlistView } from '@/store/watchlistView';
@@ -26,18 +27,19 @@ export function WatchlistToolbar({
 }: WatchlistToolbarProps): ReactElement {
   const { t } = useTranslation();
   const { view, sortKey, sizeMode } = useWatchlistView();
+  const isNarrow = useIsNarrow();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       className="shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-3 py-1.5"
+      contentContainerClassName="gap-1.5 px-3 py-1.5"
     >
       <TimeFramePicker />
       {view === 'map' && canSizeByCap && (
         <ChipPicker
           title={t('map.sizeMode.title')}
-          icon={LayoutDashboard}
+          icon={isNarrow ? undefined : LayoutDashboard}
           options={SIZE_MODES.map((value) => ({ value, label: t(`map.sizeMode.${value}.name`) }))}
           value={sizeMode}
           onChange={(value) => updateWatchlistView({ sizeMode: value })}
@@ -46,7 +48,7 @@ export function WatchlistToolbar({
       {view !== 'map' && (
         <ChipPicker
           title={t('watchlists.sort')}
-          icon={ArrowDownWideNarrow}
+          icon={isNarrow ? undefined : ArrowDownWideNarrow}
           options={SORT_KEYS.map((value) => ({ value, label: t(`watchlists.sortKeys.${value}`) }))}
           value={sortKey}
           onChange={(value) => updateWatchlistView({ sortKey: value })}
