@@ -15,6 +15,7 @@ export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps): Reac
   const { colors } = useTheme();
   return (
     <NativeSwitch
+      accessible
       aria-label={label}
       value={isOn}
       onValueChange={onChange}
