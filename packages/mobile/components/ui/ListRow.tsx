@@ -19,6 +19,8 @@ interface ListRowProps {
   subtitle?: string;
   icon?: LucideIcon;
   value?: string;
+  /** Shown like `value`, such as a change pill. */
+  badge?: ReactNode;
   /** Makes the row a button with a chevron, or with a lock when `isLocked`. */
   onPress?: () => void;
   isLocked?: boolean;
@@ -31,6 +33,7 @@ export function ListRow({
   subtitle,
   icon,
   value,
+  badge,
   onPress,
   isLocked,
   children,
@@ -45,8 +48,10 @@ export function ListRow({
         <Text className="font-semibold">{title}</Text>
         {subtitle ? <Text className="text-sm text-secondary">{subtitle}</Text> : null}
         {isLargeText && valueText}
+        {isLargeText && <View className="items-start">{badge}</View>}
       </View>
       {!isLargeText && valueText}
+      {!isLargeText && badge}
       {children}
       {onPress && <Icon icon={isLocked ? Lock : ChevronRight} size={16} color="secondary" />}
     </>

@@ -79,9 +79,8 @@ export function CompaniesCard({
         <ListRow
           title={t('map.smaller', { memberCount: mergedIndexes.size })}
           onPress={() => onZoomChange([...zoomPath, getSmallerLevel(data.securities, mergedTile)])}
-        >
-          <ChangePill changePct={getTileChange(mergedTile, values)} />
-        </ListRow>
+          badge={<ChangePill changePct={getTileChange(mergedTile, values)} />}
+        />
       )}
     </Card>
   );

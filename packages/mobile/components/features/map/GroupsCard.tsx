@@ -46,9 +46,8 @@ export function GroupsCard({ scene, hasFunds, onZoomChange }: GroupsCardProps): 
             total: formatNumber(memberIndexes.length),
           })}
           onPress={() => onZoomChange([...zoomPath, level])}
-        >
-          <ChangePill changePct={getGroupChange(caps, changes, memberIndexes)} />
-        </ListRow>
+          badge={<ChangePill changePct={getGroupChange(caps, changes, memberIndexes)} />}
+        />
       ))}
     </Card>
   );

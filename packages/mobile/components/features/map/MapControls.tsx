@@ -3,16 +3,15 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Palette from 'lucide-react-native/icons/palette';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { TimeFramePicker } from '@/components/shared/TimeFramePicker';
 import { ChipPicker } from '@/components/ui/ChipPicker';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { COLOR_METRICS, SIZE_MODES } from '@/lib/market/constants';
 import { updateSettings, useSettings } from '@/store/settings';
 import { estimateTextWidth } from '@/widgets/document/measureText';
 
-const ROW_CLASS_NAME = 'flex-row gap-1.5 px-3 py-1.5';
 const LABEL_FONT_SIZE = 13;
 /** The row with its icons and a typical time frame, less the labels of the other two chips. */
 const FIXED_ROW_WIDTH = 260;
@@ -22,7 +21,6 @@ export const MapControls = memo(function MapControls(): ReactElement {
   const selectedSizeMode = useSettings((settings) => settings.sizeMode);
   const selectedMetric = useSettings((settings) => settings.colorMetric);
   const { width, fontScale } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
 
   // The current time frame is left out, so that a swipe does not show or hide the icons.
   const labels =
@@ -30,8 +28,8 @@ export const MapControls = memo(function MapControls(): ReactElement {
   const labelsWidth = estimateTextWidth(labels, 'default') * LABEL_FONT_SIZE * fontScale;
   const hasIcons = FIXED_ROW_WIDTH + labelsWidth <= width;
 
-  const chips = (
-    <>
+  return (
+    <ChipRow>
       <ChipPicker
         title={t('map.sizeMode.title')}
         icon={hasIcons ? LayoutDashboard : undefined}
@@ -55,17 +53,6 @@ export const MapControls = memo(function MapControls(): ReactElement {
         onChange={(colorMetric) => updateSettings({ colorMetric })}
       />
       <TimeFramePicker icon={hasIcons ? Calendar : undefined} />
-    </>
-  );
-  if (isLargeText) return <View className={`${ROW_CLASS_NAME} flex-wrap`}>{chips}</View>;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="grow-0"
-      contentContainerClassName={ROW_CLASS_NAME}
-    >
-      {chips}
-    </ScrollView>
+    </ChipRow>
   );
 });

@@ -3,11 +3,11 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { TimeFramePicker } from '@/components/shared/TimeFramePicker';
 import { Chip } from '@/components/ui/Chip';
 import { ChipPicker } from '@/components/ui/ChipPicker';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { SIZE_MODES } from '@/lib/market/constants';
 import { SORT_KEYS } from '@/lib/watchlists/entries';
@@ -29,12 +29,7 @@ export function WatchlistToolbar({
   const { view, sortKey, sizeMode } = useWatchlistView();
   const isNarrow = useIsNarrow();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0"
-      contentContainerClassName="gap-1.5 px-3 py-1.5"
-    >
+    <ChipRow>
       <TimeFramePicker />
       {view === 'map' && canSizeByCap && (
         <ChipPicker
@@ -60,6 +55,6 @@ export function WatchlistToolbar({
         isLocked={isReadOnly}
         onPress={onAddStocks}
       />
-    </ScrollView>
+    </ChipRow>
   );
 }
