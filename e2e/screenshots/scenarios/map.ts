@@ -35,6 +35,12 @@ export const scenarios: Scenario[] = [
     height: 2100,
     variants: ['dark', 'german', 'large-text', 'small'],
   },
+  {
+    name: 'map-groups',
+    route: '/',
+    steps: (page) => page.getByTestId('groups').scrollIntoViewIfNeeded(),
+    variants: ['large-text'],
+  },
   { name: 'map-callout', route: '/', steps: holdTile },
   {
     name: 'map-long-swipe',

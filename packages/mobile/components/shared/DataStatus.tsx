@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNow } from '@/hooks/useNow';
 import type { MarketState } from '@/lib/api/types';
 import { getFreshness, REFRESH_INTERVAL_MS } from '@/lib/market/freshness';
@@ -27,6 +28,7 @@ export function DataStatus({ query, states }: DataStatusProps): ReactElement | n
   const formatter = useFormatter();
   const now = useNow();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const sampleLabel = states.some((state) => state.isSimulated) && t('market.status.sampleData');
   // `dataUpdatedAt` is 0 while the rows of the previous query stand in.
   const fetchedAt = query.dataUpdatedAt || now;
@@ -37,7 +39,7 @@ export function DataStatus({ query, states }: DataStatusProps): ReactElement | n
     const labels = [
       isStale && t('market.status.stale'),
       t('market.status.lastUpdated', { time }),
-      sampleLabel,
+      sampleLabel && isNarrow && !isLargeText ? t('market.status.shortSampleData') : sampleLabel,
     ];
     return (
       <View

@@ -86,7 +86,11 @@ function PresentedSheet({
               <Text maxFontSizeMultiplier={1.5} className="font-bold text-lg">
                 {title}
               </Text>
-              {subtitle ? <Text className="text-secondary">{subtitle}</Text> : null}
+              {subtitle ? (
+                <Text maxFontSizeMultiplier={1.5} className="text-secondary">
+                  {subtitle}
+                </Text>
+              ) : null}
             </View>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </View>

@@ -50,7 +50,7 @@ export function WatchlistToolbar({
         />
       )}
       <Chip
-        icon={Plus}
+        icon={isNarrow ? undefined : Plus}
         label={t('watchlists.addStocks')}
         isLocked={isReadOnly}
         onPress={onAddStocks}

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { mergeClassNames } from '@/lib/theme/mergeClassNames';
 import { WIDGET_KINDS, type WidgetKind } from '@/widgets/preset';
 
@@ -31,7 +31,7 @@ interface KindPickerProps {
 
 export function KindPicker({ selectedKind, onSelect }: KindPickerProps): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const isOptionLocked = useOptionLock();
   return (
     <View role="radiogroup" aria-label={t('widgets.kind')} className="flex-row flex-wrap gap-1.5">
@@ -49,7 +49,7 @@ export function KindPicker({ selectedKind, onSelect }: KindPickerProps): ReactEl
             onPress={() => onSelect(kind)}
             className={mergeClassNames(
               'items-center justify-center gap-1 rounded-button border px-0.5 py-2.5',
-              isLargeText ? 'w-[45%] grow' : 'flex-1',
+              isNarrow ? 'w-[45%] grow' : 'flex-1',
               isSelected ? 'border-accent bg-accent-tint' : 'border-border bg-surface',
             )}
           >
