@@ -8,6 +8,7 @@ import Sortable from 'react-native-sortables';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { usePermissions } from '@/hooks/usePermissions';
+import { MIN_TOUCH_TARGET } from '@/lib/theme/tokens';
 import { moveWatchlist, useWatchlists } from '@/store/watchlists';
 
 import { EditableWatchlistRow } from './EditableWatchlistRow';
@@ -41,6 +42,7 @@ export function EditWatchlistsScreen(): ReactElement {
           overDrag="vertical"
           activeItemScale={1.02}
           dragActivationDelay={0}
+          dragActivationFailOffset={MIN_TOUCH_TARGET}
           sortEnabled={canReorder}
           scrollableRef={scrollViewRef}
           onDragEnd={({ key, fromIndex, toIndex }) => {
