@@ -17,6 +17,11 @@ import './preview.css';
 // The bottom sheet's text field calls this, which react-native-web has only under its old name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+// A browser scrolls to a focused field, which displaces a sheet that is still opening.
+HTMLInputElement.prototype.focus = function focus(this: HTMLInputElement) {
+  HTMLElement.prototype.focus.call(this, { preventScroll: true });
+};
+
 export async function startApp(): Promise<void> {
   const options = globalThis.harnessOptions ?? {};
   const services = createBrowserServices(options.apiUrl ?? getApiUrl(location.hostname));
