@@ -16,6 +16,10 @@ from tickertile.repositories import securities
 from tickertile.services.ingestion.batch import Batch, CloseSeries, Listing, Quote, Split
 from tickertile.services.ingestion.context import IngestionContext
 from tickertile.services.ingestion.report import SIMULATED_OVER_REAL, UNKNOWN_SYMBOL, RowKind
+from tickertile.services.ingestion.unreported_splits import (
+    UNREPORTED_SPLIT,
+    find_unreported_splits,
+)
 from tickertile.services.ingestion.validation import keep_currency
 
 Row = TypeVar("Row", Listing, Quote, CloseSeries, Split)
@@ -56,6 +60,8 @@ def claim_securities(context: IngestionContext, batch: Batch) -> Batch:
         if origins[symbol] != batch.is_simulated
     }
     currency_conflicts = _find_currency_conflicts(context, batch, claimed_symbols | refusals.keys())
+    split_symbols = find_unreported_splits(context, batch) - currency_conflicts.keys()
+    refusals |= dict.fromkeys(split_symbols, UNREPORTED_SPLIT)
     if batch.allows_currency_change:
         claimed_symbols.update(currency_conflicts)
     else:
