@@ -2,7 +2,8 @@ import { ExtensionStorage } from '@bacons/apple-targets';
 
 import { clearCache } from '@/lib/storage/cache';
 import { useEntitlement } from '@/store/entitlement';
-import { addPreset, deletePreset } from '@/store/widgets';
+import { updateSettings } from '@/store/settings';
+import { addPreset, deletePreset, savePreset } from '@/store/widgets';
 import { createFakeApi, type FakeApi } from '@/test/fakes/createFakeApi';
 import { createSupporterEntitlement } from '@/test/fakes/createFakeBilling';
 
@@ -83,6 +84,16 @@ it('removes the document of a deleted preset', async () => {
   expect(readDocument(id)).toBeNull();
 });
 
+it('applies a fixed appearance to a locked document', async () => {
+  await refreshHost();
+  updateSettings({ appearance: 'dark' });
+
+  await refreshHost();
+
+  const { light, dark } = readDocument('sectors').style;
+  expect(light).toEqual(dark);
+});
+
 describe('offline with an empty cache', () => {
   beforeEach(async () => {
     useEntitlement.setState(createSupporterEntitlement());
@@ -95,6 +106,32 @@ describe('offline with an empty cache', () => {
     await refreshHost();
 
     expect(readDocument('sectors').values?.changes.AAPL).toBe(0.92);
+  });
+
+  it('keeps the stored tiles through a renewal', async () => {
+    const { tiles } = readDocument('sectors').layouts[0] ?? {};
+    useEntitlement.setState({ expiresAt: '2100-01-01T00:00:00.000Z' });
+
+    await refreshHost();
+
+    expect(readDocument('sectors').layouts[0]?.tiles).toEqual(tiles);
+  });
+
+  it('drops the stored values when the preset shows another sector', async () => {
+    savePreset({ ...createDefaultPreset('sectors'), sector: 'energy' });
+
+    await refreshHost();
+
+    expect(readDocument('sectors').values).toBeNull();
+  });
+
+  it('still applies a new color scheme', async () => {
+    const { up } = readDocument('sectors').style.dark;
+    updateSettings({ colorScheme: 'redUp' });
+
+    await refreshHost();
+
+    expect(readDocument('sectors').style.dark.down).toEqual(up);
   });
 
   it('still locks on a lapse', async () => {

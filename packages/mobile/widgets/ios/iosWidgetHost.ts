@@ -6,7 +6,7 @@ import { parseJson } from '@/lib/storage/parseJson';
 import type { WidgetHost } from '@/services/WidgetHost';
 
 import { getStandardDimensions } from '../dimensions';
-import type { PresetSummary, WidgetDocument } from '../document/types';
+import { DOCUMENT_VERSION, type PresetSummary, type WidgetDocument } from '../document/types';
 import { appGroup } from '../nativeNames.json';
 import { LOCK_SCREEN_PRESET, WIDGET_SIZES } from '../preset';
 
@@ -17,24 +17,32 @@ const VALUES_KEY_PREFIX = 'values/';
 
 const storedPresetsSchema = z.array(z.object({ id: z.string() })).catch([]);
 
-const documentIdentitySchema = z.object({
-  version: z.number(),
-  source: z.object({ key: z.string() }),
-  layouts: z.array(z.object({ locksAt: z.number().nullable() })),
+const storedContentSchema = z.object({
+  version: z.literal(DOCUMENT_VERSION),
+  source: z.looseObject({ key: z.string() }),
+  values: z.looseObject({}),
+  layouts: z.array(z.looseObject({})),
 });
 
-/** Returns a string that is equal for two documents with the same source and locks. */
-function getIdentity(document: unknown): string | undefined {
-  return JSON.stringify(documentIdentitySchema.safeParse(document).data);
+/**
+ * Gives a document without values the tiles and values of `storedJson`, if those have the same
+ * source. They outlive the app's cache, which can drop them while the app is offline.
+ */
+function keepStoredContent(document: WidgetDocument, storedJson: string): object {
+  const stored = storedContentSchema.safeParse(parseJson(storedJson)).data;
+  if (!stored || stored.source.key !== document.source?.key) return document;
+  const layouts = document.layouts.map((layout, index) => ({
+    ...layout,
+    ...stored.layouts[index],
+    locksAt: layout.locksAt,
+  }));
+  return { ...document, ...stored, layouts };
 }
 
-/** Keeps the stored tiles and values when the app is offline and its cache has dropped them. */
 function writeDocument(storage: ExtensionStorage, document: WidgetDocument): void {
   const key = DOCUMENT_KEY_PREFIX + document.presetId;
-  const lacksValues = document.source !== null && document.values === null;
-  if (lacksValues && getIdentity(parseJson(storage.get(key) ?? '')) === getIdentity(document))
-    return;
-  storage.set(key, JSON.stringify(document));
+  const content = document.values ? document : keepStoredContent(document, storage.get(key) ?? '');
+  storage.set(key, JSON.stringify(content));
 }
 
 function replacePresetList(storage: ExtensionStorage, summaries: PresetSummary[]): void {
