@@ -5,6 +5,7 @@ import { useWatchlists } from '@/store/watchlists';
 import { useWidgets } from '@/store/widgets';
 
 import { getPresetName } from './document/createStrings';
+import type { LoadPolicy } from './loadThroughCache';
 import { loadWidgetDocument } from './loadWidgetDocument';
 import { findWatchlist } from './preset';
 
@@ -12,7 +13,7 @@ type WidgetServices = Pick<Services, 'apiUrl' | 'fetch' | 'widgetHost'>;
 
 let lastRefresh = Promise.resolve();
 
-function updateHost(services: WidgetServices): Promise<void> {
+function updateHost(services: WidgetServices, policy: LoadPolicy): Promise<void> {
   const { t } = getI18n(getCurrentLocale().language);
   const { watchlists } = useWatchlists.getState();
   return services.widgetHost.updateWidgets({
@@ -20,7 +21,7 @@ function updateHost(services: WidgetServices): Promise<void> {
       ...preset,
       name: getPresetName(t, preset, findWatchlist(preset, watchlists)),
     })),
-    loadDocument: (preset, dimensions) => loadWidgetDocument(services, preset, dimensions),
+    loadDocument: (preset, dimensions) => loadWidgetDocument(services, preset, dimensions, policy),
   });
 }
 
@@ -29,6 +30,12 @@ function updateHost(services: WidgetServices): Promise<void> {
  * Never rejects: after a failure the widgets keep their content until the next refresh.
  */
 export function refreshWidgets(services: WidgetServices): Promise<void> {
-  lastRefresh = lastRefresh.then(() => updateHost(services)).catch(() => undefined);
+  lastRefresh = lastRefresh.then(() => updateHost(services, 'refresh')).catch(() => undefined);
   return lastRefresh;
+}
+
+/** Rewrites every widget from the cache first, since the system can suspend the app mid-request. */
+export async function refreshWidgetsBeforeSuspension(services: WidgetServices): Promise<void> {
+  await updateHost(services, 'cacheOnly').catch(() => undefined);
+  await refreshWidgets(services);
 }

@@ -2,6 +2,8 @@ import { act } from '@testing-library/react-native';
 
 import { updateSettings } from '@/store/settings';
 import { addSymbol, useWatchlists } from '@/store/watchlists';
+import { setAppState } from '@/test/appState';
+import { createFakeApi } from '@/test/fakes/createFakeApi';
 import { createFakeBilling, createSupporterEntitlement } from '@/test/fakes/createFakeBilling';
 import { createFakeWidgetHost } from '@/test/fakes/createFakeWidgetHost';
 import { createTestCollection, createTestWatchlist } from '@/test/fakes/watchlistFixtures';
@@ -13,9 +15,10 @@ async function launchWithWidgets() {
   useWatchlists.setState(createTestCollection({ symbols: ['AAPL'] }));
   const widgetHost = createFakeWidgetHost(['marketMap', 'watchlist']);
   const billing = createFakeBilling(createSupporterEntitlement());
-  await renderApp({ route: '/alerts', isSupporter: true, services: { widgetHost, billing } });
+  const api = createFakeApi();
+  await renderApp({ route: '/alerts', isSupporter: true, services: { api, widgetHost, billing } });
   await advanceTime(2000);
-  return { documents: widgetHost.documents, billing };
+  return { documents: widgetHost.documents, billing, api };
 }
 
 async function applyChange(change: () => void): Promise<void> {
@@ -55,4 +58,16 @@ it('locks a widget and returns to the free theme on a lapse', async () => {
 
   expect(documents.watchlist?.layouts[0]?.locksAt).toBe(0);
   expect(documents.marketMap?.style.fontDesign).toBe('default');
+});
+
+it('rewrites a widget on leaving the app, without waiting for a slow request', async () => {
+  const { documents, api } = await launchWithWidgets();
+  api.condition = 'hanging';
+  await applyChange(() => addSymbol(createTestWatchlist(0).id, 'NVDA'));
+  await act(() => updateSettings({ themeId: 'terminal' }));
+
+  await setAppState('background');
+  await advanceTime(100);
+
+  expect(documents.watchlist?.style.fontDesign).toBe('monospaced');
 });

@@ -11,7 +11,7 @@ import { useEntitlement } from '@/store/entitlement';
 import { useSettings } from '@/store/settings';
 import { useWatchlists } from '@/store/watchlists';
 import { useWidgets } from '@/store/widgets';
-import { refreshWidgets } from '@/widgets/refreshWidgets';
+import { refreshWidgets, refreshWidgetsBeforeSuspension } from '@/widgets/refreshWidgets';
 
 const DEBOUNCE_MS = 1000;
 /** No widget is visible while the app is, so new market data rewrites them at most this often. */
@@ -47,7 +47,7 @@ export function useWidgetSync(): void {
   useEffect(() => {
     // Timers do not run in the background.
     if (!isAppActive) {
-      void refreshWidgets(services);
+      void refreshWidgetsBeforeSuspension(services);
       return undefined;
     }
     const timer = setTimeout(() => void refreshWidgets(services), DEBOUNCE_MS);
