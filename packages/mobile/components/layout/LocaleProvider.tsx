@@ -1,4 +1,4 @@
-import { useLocales } from 'expo-localization';
+import { useCalendars, useLocales } from 'expo-localization';
 import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
@@ -11,9 +11,10 @@ import { useSettings } from '@/store/settings';
 export function LocaleProvider({ children }: { children: ReactNode }): ReactElement {
   const languageSetting = useSettings((settings) => settings.language);
   const locale = resolveLocale(languageSetting, useLocales());
+  const formatter = getFormatter({ ...locale, uses24HourClock: useCalendars()[0].uses24hourClock });
   return (
     <I18nextProvider i18n={getI18n(locale.language)}>
-      <FormatterContext value={getFormatter(locale)}>{children}</FormatterContext>
+      <FormatterContext value={formatter}>{children}</FormatterContext>
     </I18nextProvider>
   );
 }

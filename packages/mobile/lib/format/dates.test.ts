@@ -18,3 +18,12 @@ it('formats a time of an earlier day with its date', () => {
 it('formats an instant in the given time zone', () => {
   expect(formatter.formatInstant('2026-03-04T15:30:00Z', 'time', 'America/New_York')).toBe('10:30');
 });
+
+it.each([
+  { tag: 'en-US', uses24HourClock: true, expected: /^13:45$/ },
+  { tag: 'en-GB', uses24HourClock: false, expected: /^1:45\spm$/ },
+])('follows uses24HourClock=$uses24HourClock in $tag', ({ expected, ...locale }) => {
+  const { formatInstant } = createDateFormatter({ language: 'en', ...locale });
+
+  expect(formatInstant(updatedAt, 'time')).toMatch(expected);
+});

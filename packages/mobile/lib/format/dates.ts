@@ -39,7 +39,8 @@ export interface DateFormatter {
   formatRecentTime: (instant: DateValue, now: number) => string;
 }
 
-export function createDateFormatter({ tag }: AppLocale): DateFormatter {
+export function createDateFormatter({ tag, uses24HourClock = null }: AppLocale): DateFormatter {
+  const hourCycle = uses24HourClock ? 'h23' : 'h12';
   const intlFormats = new Map<string, Intl.DateTimeFormat>();
 
   function formatInstant(instant: DateValue, style: DateStyle, timeZone?: string): string {
@@ -49,6 +50,7 @@ export function createDateFormatter({ tag }: AppLocale): DateFormatter {
     if (!intlFormat) {
       intlFormat = new Intl.DateTimeFormat(tag, {
         ...DATE_STYLES[style],
+        ...(uses24HourClock !== null && { hourCycle }),
         ...(timeZone && { timeZone }),
       });
       intlFormats.set(cacheKey, intlFormat);

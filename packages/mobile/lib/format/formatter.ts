@@ -4,18 +4,19 @@ import { createNumberFormatter, type NumberFormatter } from './numbers';
 
 export type Formatter = AppLocale & NumberFormatter & DateFormatter;
 
-const formattersByTag = new Map<string, Formatter>();
+const formattersByLocale = new Map<string, Formatter>();
 
 /** Returns the same object for the same locale, since creating Intl formats is slow. */
 export function getFormatter(locale: AppLocale): Formatter {
-  let formatter = formattersByTag.get(locale.tag);
+  const cacheKey = `${locale.tag}/${locale.uses24HourClock}`;
+  let formatter = formattersByLocale.get(cacheKey);
   if (!formatter) {
     formatter = {
       ...locale,
       ...createNumberFormatter(locale),
       ...createDateFormatter(locale),
     };
-    formattersByTag.set(locale.tag, formatter);
+    formattersByLocale.set(cacheKey, formatter);
   }
   return formatter;
 }

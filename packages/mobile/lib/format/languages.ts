@@ -24,6 +24,8 @@ export interface AppLocale {
   language: Language;
   /** The BCP 47 tag for numbers and dates: `language`, with the device's region for it. */
   tag: string;
+  /** The device's setting. Without it, the convention of `tag` applies. */
+  uses24HourClock?: boolean | null;
 }
 
 const TRADITIONAL_CHINESE_REGIONS = ['TW', 'HK', 'MO'];

@@ -83,7 +83,7 @@ it.each(['offline', 'refusing', 'truncating'] as const)(
     advanceHalfHour();
     api.condition = condition;
 
-    expect((await updateWidget()).label).toMatch(/1:45\sPM.*AAPL \+0\.92%/);
+    expect((await updateWidget()).label).toMatch(/13:45.*AAPL \+0\.92%/);
   },
 );
 
