@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { PlanId } from '@/lib/plan/entitlement';
 import { useServices } from '@/services/ServicesProvider';
-import { setEntitlement } from '@/store/entitlement';
+import { refreshEntitlement, setEntitlement } from '@/store/entitlement';
 
 import { getCurrentPermissions } from './usePermissions';
 
@@ -62,6 +62,9 @@ export function useBillingRequests(onOutcome: (outcome: BillingOutcome) => void)
     purchase: (planId) => startRequest('purchase', () => requestPurchase(planId)),
     restore: () => startRequest('restore', requestRestore),
     manageSubscription: () =>
-      void billing.manageSubscription().catch(() => onOutcome('unreachable')),
+      void billing.manageSubscription().then(
+        () => refreshEntitlement(billing),
+        () => onOutcome('unreachable'),
+      ),
   };
 }

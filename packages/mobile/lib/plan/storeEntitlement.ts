@@ -2,7 +2,7 @@ import type { Entitlement } from './entitlement';
 
 /** An entitlement as the subscription store reports it. */
 export interface StoreEntitlement extends Entitlement {
-  /** True when the store had no transaction or no renewal information, as happens offline. */
+  /** True when the store had no transaction or no renewal information. */
   isPartial?: boolean;
 }
 

@@ -1,15 +1,23 @@
 import { isEntitlementActive } from '@/lib/plan/entitlement';
 import type { StoreEntitlement } from '@/lib/plan/storeEntitlement';
-import type { StoreKit } from '@/modules/store-kit/types';
+import type { StoreKit, StoreKitTransaction } from '@/modules/store-kit/types';
 
 import type { Billing } from '../Billing';
-import { mapProducts, mapTransactions, PRODUCT_IDS } from './storeKitMapping';
+import { getExpiry, mapProducts, mapTransactions, PRODUCT_IDS } from './storeKitMapping';
+
+/** StoreKit can return the previous state for about a second after it announces a change. */
+const CHANGE_DEBOUNCE_MS = 1500;
 
 export function createStoreKitBilling(storeKit: StoreKit): Billing {
   const productIds = Object.values(PRODUCT_IDS);
+  /** The last purchase, until StoreKit lists it. */
+  let unlistedPurchases: StoreKitTransaction[] = [];
 
   async function getEntitlement(): Promise<StoreEntitlement> {
-    return mapTransactions(await storeKit.getLatestTransactions(productIds));
+    const transactions = await storeKit.getLatestTransactions(productIds);
+    const listedExpiry = Math.max(0, ...transactions.map(getExpiry));
+    unlistedPurchases = unlistedPurchases.filter((purchase) => getExpiry(purchase) > listedExpiry);
+    return mapTransactions([...transactions, ...unlistedPurchases]);
   }
 
   return {
@@ -17,7 +25,11 @@ export function createStoreKitBilling(storeKit: StoreKit): Billing {
     getEntitlement,
 
     async getProducts() {
-      const products = mapProducts(await storeKit.getProducts(productIds));
+      const [storeProducts, transactions] = await Promise.all([
+        storeKit.getProducts(productIds),
+        storeKit.getLatestTransactions(productIds),
+      ]);
+      const products = mapProducts(storeProducts, transactions);
       if (products.length === 0) {
         throw new Error(`The App Store returned none of productIds=${productIds.join(',')}`);
       }
@@ -25,14 +37,16 @@ export function createStoreKitBilling(storeKit: StoreKit): Billing {
     },
 
     async purchase(planId) {
-      const status = await storeKit.purchase(PRODUCT_IDS[planId]);
-      if (status !== 'purchased') return { status };
+      const result = await storeKit.purchase(PRODUCT_IDS[planId]);
+      if (result.status !== 'purchased') return { status: result.status };
 
-      // StoreKit can list a new transaction late. It then arrives through onEntitlementChange.
-      const entitlement = await getEntitlement();
-      return isEntitlementActive(entitlement, Date.now())
-        ? { status: 'completed', entitlement }
-        : { status: 'pending' };
+      // StoreKit can report success with an expired transaction and make no purchase.
+      const entitlement = mapTransactions([result.transaction]);
+      if (!isEntitlementActive(entitlement, Date.now())) {
+        throw new Error(`StoreKit returned an inactive transaction for planId=${planId}`);
+      }
+      unlistedPurchases = [result.transaction];
+      return { status: 'completed', entitlement };
     },
 
     async restore() {
@@ -43,11 +57,25 @@ export function createStoreKitBilling(storeKit: StoreKit): Billing {
     manageSubscription: () => storeKit.showManageSubscriptions(),
 
     onEntitlementChange(listener) {
-      const subscription = storeKit.addListener('onSubscriptionChange', () => {
+      let changeCount = 0;
+      let timer: ReturnType<typeof setTimeout> | undefined;
+
+      async function reportEntitlement(): Promise<void> {
+        const changeCountBeforeRequest = changeCount;
         // The next refresh makes up for a read that fails.
-        getEntitlement().then(listener, () => undefined);
+        const entitlement = await getEntitlement().catch(() => null);
+        if (entitlement && changeCount === changeCountBeforeRequest) listener(entitlement);
+      }
+
+      const subscription = storeKit.addListener('onSubscriptionChange', () => {
+        changeCount += 1;
+        clearTimeout(timer);
+        timer = setTimeout(() => void reportEntitlement(), CHANGE_DEBOUNCE_MS);
       });
-      return () => subscription.remove();
+      return () => {
+        clearTimeout(timer);
+        subscription.remove();
+      };
     },
   };
 }

@@ -12,23 +12,32 @@ export const PRODUCT_IDS: Record<PlanId, string> = {
 
 const DAYS_PER_UNIT = { day: 1, week: 7, month: 30, year: 365 };
 
-export function mapProducts(storeProducts: StoreKitProduct[]): Product[] {
+export function mapProducts(
+  storeProducts: StoreKitProduct[],
+  transactions: StoreKitTransaction[],
+): Product[] {
+  // `isEligibleForIntroOffer` can keep its first value until the app restarts.
+  const hasUsedTrial = transactions.some(({ isIntroductoryOffer }) => isIntroductoryOffer);
   return planIdSchema.options.flatMap((planId) => {
     const product = storeProducts.find(({ id }) => id === PRODUCT_IDS[planId]);
     if (!product) return [];
     const { price, displayPrice, freeTrialUnit, freeTrialUnitCount } = product;
     const trialDays =
-      freeTrialUnit !== null && product.isEligibleForIntroOffer
+      freeTrialUnit !== null && product.isEligibleForIntroOffer && !hasUsedTrial
         ? DAYS_PER_UNIT[freeTrialUnit] * freeTrialUnitCount
         : null;
     return [{ planId, price, displayPrice, trialDays }];
   });
 }
 
+export function getExpiry({ expirationTime }: StoreKitTransaction): number {
+  return expirationTime ?? 0;
+}
+
 function getAccessEndTime(transaction: StoreKitTransaction): number {
-  const { expirationTime, renewalState, gracePeriodExpirationTime } = transaction;
+  const { renewalState, gracePeriodExpirationTime } = transaction;
   const graceEndTime = renewalState === 'inGracePeriod' ? gracePeriodExpirationTime : null;
-  return Math.max(expirationTime ?? 0, graceEndTime ?? 0);
+  return Math.max(getExpiry(transaction), graceEndTime ?? 0);
 }
 
 function grantsAccess({ isRevoked, renewalState }: StoreKitTransaction): boolean {
@@ -43,7 +52,7 @@ function grantsAccess({ isRevoked, renewalState }: StoreKitTransaction): boolean
 export function mapTransactions(transactions: StoreKitTransaction[]): StoreEntitlement {
   const candidates = transactions
     .filter(({ isUpgraded }) => !isUpgraded)
-    .sort((left, right) => (right.expirationTime ?? 0) - (left.expirationTime ?? 0));
+    .sort((left, right) => getExpiry(right) - getExpiry(left));
   if (candidates.length === 0) return { ...FREE_ENTITLEMENT, isPartial: true };
 
   const transaction = candidates.find(grantsAccess);

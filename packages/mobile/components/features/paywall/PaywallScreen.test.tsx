@@ -185,3 +185,14 @@ it("shows a Supporter the plan and opens the store's subscription page", async (
   expect(screen.getByText('Yearly plan')).toBeOnTheScreen();
   expect(billing.manageRequestCount).toBe(1);
 });
+
+it("shows a cancellation made on the store's subscription page", async () => {
+  const entitlement = createSupporterEntitlement();
+  const billing = createFakeBilling(entitlement);
+  await renderApp({ route: '/paywall', isSupporter: true, services: { billing } });
+  billing.getEntitlement = async () => ({ ...entitlement, willRenew: false });
+
+  await pressByRole('button', 'Manage subscription');
+
+  expect(screen.getByText(/^Ends /)).toBeOnTheScreen();
+});
