@@ -40,6 +40,13 @@ export function describeAndroidProject(projectDirectory: string): void {
         assert.ok(hasClass(`${PACKAGE_NAME}.widget.${name}`, '.java'));
       });
 
+      it(`shows an image of ${name} in the widget picker`, async () => {
+        const attributes = await readProviderAttributes(name);
+        const resourcePath = attributes['android:previewImage']?.replace('@', 'res/');
+
+        assert.ok(existsSync(path.join(mainDirectory, `${resourcePath}.png`)));
+      });
+
       it(`makes ${name} resizable, configurable and periodic`, async () => {
         const attributes = await readProviderAttributes(name);
 

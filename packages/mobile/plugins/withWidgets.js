@@ -18,6 +18,7 @@ const UPDATE_PERIOD_MS = 30 * 60_000;
 const ANDROID_WIDGETS = Object.entries(androidProviders).map(([kind, name]) => ({
   name,
   label: `@string/${getAndroidResourceName(`${kind}.name`)}`,
+  previewImage: `./assets/widgets/${kind}.png`,
   // A new widget is medium, which is the free size.
   minWidth: '250dp',
   minHeight: '110dp',
