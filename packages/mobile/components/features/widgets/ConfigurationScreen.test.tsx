@@ -1,5 +1,5 @@
-import { render } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, render } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { AppProviders } from '@/components/layout/AppProviders';
@@ -45,6 +45,16 @@ it('changes nothing when closed', async () => {
   expect(findAssignedPreset('marketMap', 7).timeFrame).toBe('1D');
   expect(setResult).toHaveBeenCalledWith('cancel');
 });
+
+if (Platform.OS === 'android') {
+  it('closes by the back button', async () => {
+    const { setResult } = await selectTimeFrame('1 week');
+
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(setResult).toHaveBeenCalledWith('cancel');
+  });
+}
 
 it("opens the app's Paywall for a locked option", async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();

@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useServices } from '@/services/ServicesProvider';
 import { flushStores } from '@/store/persistedStores';
 import { showToast } from '@/store/toast';
@@ -25,11 +26,6 @@ import { PresetOptions } from './PresetOptions';
 import { useOptionLock } from './useOptionLock';
 import { WidgetPreview } from './WidgetPreview';
 
-/** The screen is an activity of its own, outside the app's navigator. */
-function openPaywall(): void {
-  void Linking.openURL(PAYWALL_LINK);
-}
-
 /** Chooses the preset of one Android widget. Options that no preset has become a new preset. */
 export function ConfigurationScreen({
   widgetInfo,
@@ -43,6 +39,16 @@ export function ConfigurationScreen({
   const presets = usePresetsOfKind(draft.kind);
   const savedPreset = presets.find((preset) => hasSameOptions(preset, draft));
   const dimensions = getWidgetDimensions(widgetInfo);
+
+  // Both activities share the back listeners, and the app's needs its own once the Paywall opens.
+  const [hasOpenedPaywall, setHasOpenedPaywall] = useState(false);
+  useBackHandler(!hasOpenedPaywall, () => setResult('cancel'));
+
+  /** The screen is an activity of its own, outside the app's navigator. */
+  function openPaywall(): void {
+    setHasOpenedPaywall(true);
+    void Linking.openURL(PAYWALL_LINK);
+  }
 
   function editDraft(changes: Partial<WidgetPreset>): void {
     if (isLocked(changes)) openPaywall();
