@@ -8,6 +8,7 @@ import { LANGUAGES } from '@/lib/format/languages';
 import { appGroup } from '@/widgets/nativeNames.json';
 
 import { readText } from './files';
+import { BUILD_NUMBER } from './prebuild';
 
 const APP_TARGET_NAME = 'Tickertile';
 const WIDGET_TARGET_NAME = 'TickertileWidgets';
@@ -44,6 +45,11 @@ export function describeIosProject(projectDirectory: string): void {
         JSON.stringify(readPlist(WIDGET_TARGET_NAME, 'INFOPLIST_FILE').NSExtension),
         /com\.apple\.widgetkit-extension/,
       );
+    });
+
+    it('gives the app and the extension the build number of EAS', () => {
+      assert.equal(readPlist(APP_TARGET_NAME, 'INFOPLIST_FILE').CFBundleVersion, BUILD_NUMBER);
+      assert.equal(readSetting(WIDGET_TARGET_NAME, 'CURRENT_PROJECT_VERSION'), BUILD_NUMBER);
     });
 
     it('embeds the extension in the app', () => {

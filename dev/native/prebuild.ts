@@ -5,6 +5,8 @@ import path from 'node:path';
 
 import { APP_DIRECTORY, ROOT_DIRECTORY } from './files';
 
+export const BUILD_NUMBER = '42';
+
 const GENERATED_PATHS = ['.expo', 'android', 'dist', 'ios'].map((name) =>
   path.join(APP_DIRECTORY, name),
 );
@@ -26,7 +28,13 @@ export function prebuildCopy(outputDirectory: string): void {
   });
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
     cwd: projectDirectory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', APPLE_TEAM_ID: 'ABCDE12345' },
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      APPLE_TEAM_ID: 'ABCDE12345',
+      EAS_BUILD_IOS_BUILD_NUMBER: BUILD_NUMBER,
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

@@ -47,6 +47,8 @@ export default function createAppConfig(): ExpoConfig {
     icon: './assets/icons/default/icon.png',
     ios: {
       bundleIdentifier: APP_ID,
+      // The widget extension takes its CFBundleVersion from here, and it must equal the app's.
+      buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
       appleTeamId: process.env.APPLE_TEAM_ID,
       supportsTablet: true,
       // Three of the native dependencies ship no Package.swift.
