@@ -15,17 +15,24 @@ const IPHONE_DIMENSIONS = [
   { screenHeight: 780, side: 155, wideWidth: 329, largeHeight: 345 },
 ] as const;
 const SMALLEST_IPHONE_DIMENSIONS = { side: 148, wideWidth: 321, largeHeight: 324 };
-const IPAD_DIMENSIONS = { side: 155, wideWidth: 342, largeHeight: 342 };
-const MIN_IPAD_WIDTH = 700;
+/** Apple's canvas dimensions, by the narrowest screen that has them. iPadOS scales the canvas down. */
+const IPAD_DIMENSIONS = [
+  { screenWidth: 1192, side: 188, wideWidth: 412, largeHeight: 412 },
+  { screenWidth: 1024, side: 170, wideWidth: 378.5, largeHeight: 378.5 },
+  { screenWidth: 954, side: 162, wideWidth: 350, largeHeight: 350 },
+  { screenWidth: 820, side: 155, wideWidth: 342, largeHeight: 342 },
+  { screenWidth: 810, side: 146, wideWidth: 320.5, largeHeight: 320.5 },
+  { screenWidth: 744, side: 141, wideWidth: 305.5, largeHeight: 305.5 },
+] as const;
 
 /** Returns the dimensions that iOS gives a widget of `size` on `screen`, in either orientation. */
 export function getStandardDimensions(size: WidgetSize, screen: Size): WidgetDimensions {
   const longSide = Math.max(screen.width, screen.height);
+  const shortSide = Math.min(screen.width, screen.height);
   const { side, wideWidth, largeHeight } =
-    Math.min(screen.width, screen.height) >= MIN_IPAD_WIDTH
-      ? IPAD_DIMENSIONS
-      : (IPHONE_DIMENSIONS.find(({ screenHeight }) => longSide >= screenHeight) ??
-        SMALLEST_IPHONE_DIMENSIONS);
+    IPAD_DIMENSIONS.find(({ screenWidth }) => shortSide >= screenWidth) ??
+    IPHONE_DIMENSIONS.find(({ screenHeight }) => longSide >= screenHeight) ??
+    SMALLEST_IPHONE_DIMENSIONS;
   return {
     size,
     width: size === 'small' ? side : wideWidth,
