@@ -22,6 +22,8 @@ const RING_STROKE_WIDTH = 5;
 const RING_RADIUS = (RING_SIZE - RING_STROKE_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const TRACK_OPACITY = 0.3;
+/** The ring shows the time of older values in place of its name. */
+const MAX_CURRENT_AGE_MS = 60 * 60_000;
 
 /** Keeps its size under large text, like the rest of a preview. */
 function ShapeText({ className, ...props }: TextProps): ReactElement {
@@ -83,6 +85,7 @@ export function LockScreenShapes({ document, values }: LockScreenShapesProps): R
   const { change, indexLevel, advancerShare } = values;
   const updateTime = formatRecentTime(values.updatedAt, now);
   const status = values.isSimulated ? strings.sampleData : updateTime;
+  const needsStatus = values.isSimulated || now - values.updatedAt > MAX_CURRENT_AGE_MS;
   const summary = `${title} ${formatChange(change)}`;
   const levelPrefix = indexLevel === null ? '' : `${formatNumber(indexLevel, 0)} `;
 
@@ -106,13 +109,14 @@ export function LockScreenShapes({ document, values }: LockScreenShapesProps): R
           style={{ width: RING_SIZE, height: RING_SIZE }}
         >
           <Ring share={advancerShare ?? 0} />
-          <ShapeText className="text-[10px] leading-[12px]">
-            {t('widgets.native.lockScreen.shortName')}
+          <ShapeText
+            className={needsStatus ? 'text-[8px] leading-[13px]' : 'text-[11px] leading-[13px]'}
+          >
+            {needsStatus ? status : t('widgets.native.lockScreen.shortName')}
           </ShapeText>
           <ShapeText className="font-bold text-[13px] leading-[16px]">
             {formatChange(change, 1)}
           </ShapeText>
-          <ShapeText className="text-[7px] leading-[9px]">{status}</ShapeText>
         </View>
         <View className="w-44">
           <ShapeText className="font-bold text-xs">{title}</ShapeText>
