@@ -178,6 +178,16 @@ describe('purchase', () => {
     expect(await billing.getEntitlement()).toMatchObject({ isSupporter: true, expiresAt: FUTURE });
   });
 
+  it('holds beside a refunded plan that expires later', async () => {
+    const refunded = createTransaction({ isRevoked: true, expirationTime: Date.parse(FUTURE) + 1 });
+    const purchase = async () => createPurchase({ productId: PRODUCT_IDS.monthly });
+    const billing = createBilling([refunded], { purchase });
+
+    await billing.purchase('monthly');
+
+    expect(await billing.getEntitlement()).toMatchObject({ isSupporter: true, plan: 'monthly' });
+  });
+
   it('ends once StoreKit lists it as refunded', async () => {
     const billing = createBilling([createTransaction({ isRevoked: true })]);
 
@@ -231,16 +241,15 @@ describe('onEntitlementChange', () => {
   });
 
   it('drops a read that a later change has superseded', async () => {
-    const slowRead = Promise.withResolvers<StoreKitTransaction[]>();
+    const staleTransactions = [createTransaction({ renewalState: 'expired' })];
+    const slowRead = new Promise((resolve) => setTimeout(resolve, 10_000, staleTransactions));
     const { listener, announceChange } = observeChanges(
-      jest.fn().mockReturnValueOnce(slowRead.promise).mockResolvedValue([createTransaction()]),
+      jest.fn().mockReturnValueOnce(slowRead).mockResolvedValue([createTransaction()]),
     );
 
     announceChange();
-    await jest.runAllTimersAsync();
+    await jest.advanceTimersByTimeAsync(2000);
     announceChange();
-    await jest.runAllTimersAsync();
-    slowRead.resolve([createTransaction({ renewalState: 'expired' })]);
     await jest.runAllTimersAsync();
 
     expect(listener.mock.calls).toMatchObject([[{ isSupporter: true }]]);

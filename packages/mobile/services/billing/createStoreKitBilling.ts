@@ -8,6 +8,12 @@ import { getExpiry, mapProducts, mapTransactions, PRODUCT_IDS } from './storeKit
 /** StoreKit can return the previous state for about a second after it announces a change. */
 const CHANGE_DEBOUNCE_MS = 1500;
 
+function isListed(purchase: StoreKitTransaction, transactions: StoreKitTransaction[]): boolean {
+  return transactions.some(
+    (listed) => listed.productId === purchase.productId && getExpiry(listed) >= getExpiry(purchase),
+  );
+}
+
 export function createStoreKitBilling(storeKit: StoreKit): Billing {
   const productIds = Object.values(PRODUCT_IDS);
   /** The last purchase, until StoreKit lists it. */
@@ -15,8 +21,7 @@ export function createStoreKitBilling(storeKit: StoreKit): Billing {
 
   async function getEntitlement(): Promise<StoreEntitlement> {
     const transactions = await storeKit.getLatestTransactions(productIds);
-    const listedExpiry = Math.max(0, ...transactions.map(getExpiry));
-    unlistedPurchases = unlistedPurchases.filter((purchase) => getExpiry(purchase) > listedExpiry);
+    unlistedPurchases = unlistedPurchases.filter((purchase) => !isListed(purchase, transactions));
     return mapTransactions([...transactions, ...unlistedPurchases]);
   }
 
