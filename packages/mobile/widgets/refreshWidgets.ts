@@ -12,16 +12,25 @@ import { findWatchlist } from './preset';
 type WidgetServices = Pick<Services, 'apiUrl' | 'fetch' | 'widgetHost'>;
 
 let lastRefresh = Promise.resolve();
+/** A rewrite stops when this changes, so that it cannot undo the write made before a suspension. */
+let suspensionCount = 0;
 
 function updateHost(services: WidgetServices, policy: LoadPolicy): Promise<void> {
   const { t } = getI18n(getCurrentLocale().language);
   const { watchlists } = useWatchlists.getState();
+  const suspensionCountAtStart = suspensionCount;
   return services.widgetHost.updateWidgets({
     presets: useWidgets.getState().presets.map((preset) => ({
       ...preset,
       name: getPresetName(t, preset, findWatchlist(preset, watchlists)),
     })),
-    loadDocument: (preset, dimensions) => loadWidgetDocument(services, preset, dimensions, policy),
+    async loadDocument(preset, dimensions) {
+      const document = await loadWidgetDocument(services, preset, dimensions, policy);
+      if (suspensionCount !== suspensionCountAtStart) {
+        throw new Error(`A later rewrite superseded the document of presetId=${preset.id}`);
+      }
+      return document;
+    },
   });
 }
 
@@ -36,6 +45,7 @@ export function refreshWidgets(services: WidgetServices): Promise<void> {
 
 /** Rewrites every widget from the cache first, since the system can suspend the app mid-request. */
 export async function refreshWidgetsBeforeSuspension(services: WidgetServices): Promise<void> {
+  suspensionCount += 1;
   await updateHost(services, 'cacheOnly').catch(() => undefined);
   await refreshWidgets(services);
 }

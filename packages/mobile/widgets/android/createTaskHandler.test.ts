@@ -83,6 +83,7 @@ it.each(['offline', 'refusing', 'truncating'] as const)(
     advanceHalfHour();
     api.condition = condition;
 
+    // The mock of expo-localization reports a 24-hour clock.
     expect((await updateWidget()).label).toMatch(/13:45.*AAPL \+0\.92%/);
   },
 );
