@@ -6,6 +6,7 @@ import { AppProviders } from '@/components/layout/AppProviders';
 import { ServicesProvider } from '@/services/ServicesProvider';
 import { findAssignedPreset } from '@/store/widgets';
 import { createWidgetInfo, readDrawnWidget } from '@/test/androidWidget';
+import { setAppState } from '@/test/appState';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { pressByRole } from '@/test/pressByRole';
 
@@ -53,6 +54,16 @@ if (Platform.OS === 'android') {
     await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
     expect(setResult).toHaveBeenCalledWith('cancel');
+  });
+
+  it('leaves the back button to the app once another activity has been in front', async () => {
+    const { setResult } = await selectTimeFrame('1 week');
+    await setAppState('background');
+    await setAppState('active');
+
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(setResult).not.toHaveBeenCalled();
   });
 }
 

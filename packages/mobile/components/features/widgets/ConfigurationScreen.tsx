@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import type { WidgetConfigurationScreenProps } from 'react-native-android-widget';
 
 import { Screen } from '@/components/layout/Screen';
@@ -26,6 +26,10 @@ import { PresetOptions } from './PresetOptions';
 import { useOptionLock } from './useOptionLock';
 import { WidgetPreview } from './WidgetPreview';
 
+function openPaywall(): void {
+  void Linking.openURL(PAYWALL_LINK);
+}
+
 /** Chooses the preset of one Android widget. Options that no preset has become a new preset. */
 export function ConfigurationScreen({
   widgetInfo,
@@ -40,15 +44,15 @@ export function ConfigurationScreen({
   const savedPreset = presets.find((preset) => hasSameOptions(preset, draft));
   const dimensions = getWidgetDimensions(widgetInfo);
 
-  // Both activities share the back listeners, and the app's needs its own once the Paywall opens.
-  const [hasOpenedPaywall, setHasOpenedPaywall] = useState(false);
-  useBackHandler(!hasOpenedPaywall, () => setResult('cancel'));
-
-  /** The screen is an activity of its own, outside the app's navigator. */
-  function openPaywall(): void {
-    setHasOpenedPaywall(true);
-    void Linking.openURL(PAYWALL_LINK);
-  }
+  // Both activities share the back listeners, and after a pause the app's can be the one in front.
+  const [hasPaused, setHasPaused] = useState(false);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') setHasPaused(true);
+    });
+    return () => subscription.remove();
+  }, []);
+  useBackHandler(!hasPaused, () => setResult('cancel'));
 
   function editDraft(changes: Partial<WidgetPreset>): void {
     if (isLocked(changes)) openPaywall();
