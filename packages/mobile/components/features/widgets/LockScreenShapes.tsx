@@ -110,7 +110,9 @@ export function LockScreenShapes({ document, values }: LockScreenShapesProps): R
         >
           <Ring share={advancerShare ?? 0} />
           <ShapeText
-            className={needsStatus ? 'text-[8px] leading-[13px]' : 'text-[11px] leading-[13px]'}
+            className={
+              needsStatus ? 'max-w-[60px] text-[7px] leading-[13px]' : 'text-[11px] leading-[13px]'
+            }
           >
             {needsStatus ? status : t('widgets.native.lockScreen.shortName')}
           </ShapeText>

@@ -1,8 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { getCurrentLocale } from '@/i18n/getCurrentLocale';
+import { getFormatter } from '@/lib/format/formatter';
 import { addPreset, useWidgets } from '@/store/widgets';
 import { createFakeApi } from '@/test/fakes/createFakeApi';
+import { createMarketState } from '@/test/fakes/marketFixtures';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';
 import { createDefaultPreset } from '@/widgets/preset';
@@ -39,6 +42,21 @@ it('previews the Lock Screen widgets only on iOS', async () => {
     expect(previews).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   });
 });
+
+if (Platform.OS === 'ios') {
+  it("replaces the ring's name when its values are over an hour old", async () => {
+    const updatedAt = new Date(Date.now() - 2 * 3_600_000).toISOString();
+    const api = createFakeApi({ marketState: createMarketState({ updatedAt }) });
+    await renderApp({ route, services: { api } });
+
+    await screen.findByLabelText(/^Lock Screen preview/);
+
+    expect(screen.queryByText('S&P')).not.toBeOnTheScreen();
+    expect(
+      screen.getByText(getFormatter(getCurrentLocale()).formatRecentTime(updatedAt, Date.now())),
+    ).toBeOnTheScreen();
+  });
+}
 
 it.each(['Sectors', 'Large'])('opens the Paywall when a free user picks %s', async (name) => {
   const app = await renderApp({ route });
