@@ -81,6 +81,13 @@ describe('the widget extension', () => {
     assert.ok(readText(APP_DIRECTORY, 'lib/market/securityNames.ts').includes(`/${pattern}/`));
   });
 
+  it("replaces the ring's name at the preview's age", () => {
+    const [maxAge] = findInExtension(/let maxCurrentAgeMilliseconds.* = (.*)/g);
+    const preview = readText(APP_DIRECTORY, 'components/features/widgets/LockScreenShapes.tsx');
+
+    assert.ok(preview.includes(`MAX_CURRENT_AGE_MS = ${maxAge};`));
+  });
+
   it('uses exactly the native strings of the catalog', () => {
     const catalogKeys = Object.entries(native).flatMap(([group, texts]) =>
       Object.keys(texts).map((name) => `${group}.${name}`),

@@ -40,7 +40,6 @@ export interface DateFormatter {
 }
 
 export function createDateFormatter({ tag, uses24HourClock = null }: AppLocale): DateFormatter {
-  const hourCycle = uses24HourClock ? 'h23' : 'h12';
   const intlFormats = new Map<string, Intl.DateTimeFormat>();
 
   function formatInstant(instant: DateValue, style: DateStyle, timeZone?: string): string {
@@ -50,7 +49,7 @@ export function createDateFormatter({ tag, uses24HourClock = null }: AppLocale):
     if (!intlFormat) {
       intlFormat = new Intl.DateTimeFormat(tag, {
         ...DATE_STYLES[style],
-        ...(uses24HourClock !== null && { hourCycle }),
+        ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
         ...(timeZone && { timeZone }),
       });
       intlFormats.set(cacheKey, intlFormat);

@@ -26,6 +26,7 @@ import { PresetOptions } from './PresetOptions';
 import { useOptionLock } from './useOptionLock';
 import { WidgetPreview } from './WidgetPreview';
 
+/** The screen is an activity of its own, outside the app's navigator. */
 function openPaywall(): void {
   void Linking.openURL(PAYWALL_LINK);
 }

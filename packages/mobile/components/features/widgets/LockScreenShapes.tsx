@@ -23,7 +23,7 @@ const RING_RADIUS = (RING_SIZE - RING_STROKE_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const TRACK_OPACITY = 0.3;
 /** The ring shows the time of older values in place of its name. */
-const MAX_CURRENT_AGE_MS = 60 * 60_000;
+const MAX_CURRENT_AGE_MS = 3_600_000;
 
 /** Keeps its size under large text, like the rest of a preview. */
 function ShapeText({ className, ...props }: TextProps): ReactElement {
